@@ -9,15 +9,16 @@ export type PairRequest = {
   code: string;
   /** Trimmed to 1 to 40 characters. */
   phoneName: string;
-  /** The phone's Wi-Fi Direct device address. */
+  /** The phone's Wi-Fi Direct device address. Empty if Android does not list the client. */
   peerMac: string;
   /** The remote address of the setup socket. */
   ipAddress: string;
 };
 
 /**
- * How the head unit knows its BSSID. `derived`: without the companion. `stable` and `unstable`: the
- * companion saw the same or another BSSID after the group was recreated. `unknown`: it saw none.
+ * How the head unit knows its BSSID. `derived`: without the companion. `stable`: the companion saw
+ * the same BSSID after the group was recreated. `unstable`: its BSSID holds for the current group
+ * only. `unknown`: it saw none.
  */
 export type BssidStatus = 'derived' | 'stable' | 'unstable' | 'unknown';
 
@@ -58,7 +59,14 @@ export type PairingLink = {
 };
 
 export type PairingStep =
-  'closed' | 'starting' | 'waiting' | 'request' | 'checkingBssid' | 'bonding' | 'paired';
+  | 'closed'
+  | 'starting'
+  | 'waiting'
+  | 'request'
+  | 'accepted'
+  | 'checkingBssid'
+  | 'bonding'
+  | 'paired';
 
 /** Why the screen is still, or again, in the `waiting` step. */
 export type PairingNotice = 'stillWaiting' | 'wrongCode' | 'codeReplaced' | 'requestWithdrawn';
