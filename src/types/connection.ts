@@ -65,7 +65,7 @@ export type ConnectionState = {
   status: ConnectionStatus;
   /** The phone that is connecting or connected. */
   phoneId: string | null;
-  /** The last failure. It stays set during the retries, until a phone connects or the cause is fixed. */
+  /** The last failure. It stays set during retries, until a phone answers or the cause is fixed. */
   errorCode: ConnectionErrorCode | null;
   /** When `status` last changed, as an ISO string. */
   since: string;
