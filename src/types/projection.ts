@@ -124,4 +124,6 @@ export type ProjectionSession = ProjectionControls & {
   onReady: Subscribe;
   /** Emitted once for each authenticated connection. */
   onEnd: Subscribe<SessionEnd>;
+  /** A dropped message or an error that the phone reported, for diagnostics. Holds no user data. */
+  onWarning: Subscribe<string>;
 };
