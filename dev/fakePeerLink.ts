@@ -29,7 +29,7 @@ const KEY_CODE_PLAY_PAUSE = 85;
 
 /** Changes apply from the next stage. */
 export type LinkScript = PairingScript & {
-  /** They total 2 s. `Infinity` stalls a stage until the caller's timeout. */
+  /** They total 2 s. `Infinity` stalls a stage, and a `consent` of 0 is skipped. */
   stageDurationsMs: Record<ConnectionStage, number>;
   /** When set, every attempt fails with this code. `phoneRefused` is a refusal. */
   failure: ConnectionErrorCode | null;
@@ -83,8 +83,8 @@ function createDefaultScript(): LinkScript {
       invite: 0,
       bootstrap: 300,
       join: 800,
-      handshake: 200,
-      consent: 200,
+      handshake: 400,
+      consent: 0,
     },
     failure: null,
     isPhoneInRange: true,
@@ -187,6 +187,7 @@ export function createFakePeerLink(dependencies: Dependencies): FakePeerLink {
     if (!stage) return startSession(phoneId, options);
 
     const durationMs = script.stageDurationsMs[stage];
+    if (stage === 'consent' && durationMs === 0) return startSession(phoneId, options);
     if (durationMs < Infinity) timer.start(durationMs, () => enterStage(stageIndex + 1, options));
     events.stageChange.emit(stage);
     if (stage === 'bootstrap') events.groupFormed.emit({ phoneId });

@@ -49,7 +49,6 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
   const { settings, permissions, phones, credentials, translator } = dependencies;
   const projectionRequests = createEmitter<ProjectionRequest>();
   const videoQuality = createVideoQualityPolicy();
-  /** Phones that have left since the last Exit. */
   const departedPhoneIds = new Set<string>();
   let hasExited = false;
   let isPairing = false;
@@ -92,7 +91,6 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
 
   function exit() {
     hasExited = true;
-    departedPhoneIds.clear();
     machine.stop();
     machine.setPaused(false);
   }
@@ -138,7 +136,8 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
       return;
     }
     const { status, errorCode } = store.getState();
-    const isSuppressed = hasExited && !departedPhoneIds.has(phoneId);
+    const hasReturned = departedPhoneIds.delete(phoneId);
+    const isSuppressed = hasExited && !hasReturned;
     if (status !== 'searching' && !isSuppressed && !isCertificateError(errorCode)) connect();
   }
 

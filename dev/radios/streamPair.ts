@@ -1,0 +1,83 @@
+import type { ByteStream } from '@/types/radios';
+import { createEmitter } from '@/utils/createEmitter';
+
+export type StreamPair = {
+  headUnit: ByteStream;
+  phone: ByteStream;
+  /** Fails the link: both ends receive `onClose`. */
+  drop(): void;
+  /** Whether the head unit still holds its end. */
+  isOpen(): boolean;
+};
+
+/** One end. Input is delivered in a later microtask, and held until the first `onData`. */
+function createStreamEnd(remoteAddress: string, sendToPeer: (input: Uint8Array | 'close') => void) {
+  const data = createEmitter<Uint8Array>();
+  const closure = createEmitter();
+  const inputs: (Uint8Array | 'close')[] = [];
+  let hasSubscriber = false;
+  let isOpen = true;
+
+  function deliverInputs() {
+    while (isOpen && (hasSubscriber || inputs[0] === 'close')) {
+      const input = inputs.shift();
+      if (!input) return;
+      if (input !== 'close') data.emit(input);
+      else {
+        isOpen = false;
+        closure.emit();
+      }
+    }
+  }
+
+  const stream: ByteStream = {
+    remoteAddress,
+    write(bytes) {
+      if (isOpen) sendToPeer(bytes.slice());
+    },
+    close() {
+      if (isOpen) sendToPeer('close');
+      isOpen = false;
+    },
+    onData(listener) {
+      hasSubscriber = true;
+      void Promise.resolve().then(deliverInputs);
+      return data.subscribe(listener);
+    },
+    onClose: closure.subscribe,
+  };
+
+  function receive(input: Uint8Array | 'close') {
+    inputs.push(input);
+    void Promise.resolve().then(deliverInputs);
+  }
+
+  return { stream, receive, isOpen: () => isOpen };
+}
+
+/** `onEnd` is called once, when either end closes or the link is dropped. */
+export function createStreamPair(phoneAddress: string, onEnd?: () => void): StreamPair {
+  let hasEnded = false;
+
+  function forwardInput(target: 'headUnit' | 'phone', input: Uint8Array | 'close') {
+    ends[target].receive(input);
+    if (input !== 'close' || hasEnded) return;
+    hasEnded = true;
+    onEnd?.();
+  }
+
+  const ends: Record<'headUnit' | 'phone', ReturnType<typeof createStreamEnd>> = {
+    headUnit: createStreamEnd(phoneAddress, (input) => forwardInput('phone', input)),
+    phone: createStreamEnd('head unit', (input) => forwardInput('headUnit', input)),
+  };
+
+  return {
+    headUnit: ends.headUnit.stream,
+    phone: ends.phone.stream,
+    drop() {
+      forwardInput('headUnit', 'close');
+      forwardInput('phone', 'close');
+    },
+    isOpen: ends.headUnit.isOpen,
+  };
+}

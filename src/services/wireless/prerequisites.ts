@@ -1,0 +1,37 @@
+import type { PermissionStore } from '@/store/permissionStore';
+import type { ConnectionErrorCode } from '@/types/connection';
+import type { WifiDirectRadio } from '@/types/radios';
+import type { LocationService } from '@/types/sensors';
+
+const NEARBY_WIFI_API_LEVEL = 33;
+const LOCATION_ENFORCED_API_LEVEL = 29;
+
+/** The permission that covers Wi-Fi Direct, peer discovery included, at `apiLevel`. */
+export function getWifiDirectPermission(apiLevel: number): 'nearbyWifi' | 'location' {
+  return apiLevel >= NEARBY_WIFI_API_LEVEL ? 'nearbyWifi' : 'location';
+}
+
+export function getPermissionErrorCode(apiLevel: number): ConnectionErrorCode {
+  return getWifiDirectPermission(apiLevel) === 'location' ? 'locationDenied' : 'nearbyWifiDenied';
+}
+
+export type PrerequisiteDependencies = {
+  wifiDirect: WifiDirectRadio;
+  apiLevel: number;
+  permissions: PermissionStore;
+  location: Pick<LocationService, 'isEnabled'>;
+};
+
+/** Resolves with what prevents group creation, or with null. */
+export async function findMissingPrerequisite({
+  wifiDirect,
+  apiLevel,
+  permissions,
+  location,
+}: PrerequisiteDependencies): Promise<ConnectionErrorCode | null> {
+  if (!wifiDirect.isEnabled()) return 'wifiOff';
+  if (apiLevel < LOCATION_ENFORCED_API_LEVEL) return null;
+  const permission = getWifiDirectPermission(apiLevel);
+  if (permissions.getState()[permission] !== 'granted') return getPermissionErrorCode(apiLevel);
+  return permission === 'location' && !(await location.isEnabled()) ? 'locationOff' : null;
+}
