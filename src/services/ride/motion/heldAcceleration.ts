@@ -1,0 +1,33 @@
+import { getLowPassWeight } from './lowPass';
+import type { Vibration } from './restDetection';
+import { createSampleWindow } from './sampleWindow';
+
+const HOLD_DURATION_S = 0.15;
+/** Smoothing time per m/s² of vibration at 50 Hz. A clean signal is not smoothed. */
+const SMOOTHING_S_PER_MPS2 = 0.1;
+const MAX_SMOOTHING_S = 0.4;
+const REFERENCE_STEP_S = 0.02;
+
+/** Returns the smallest same-sign value of the last 150 ms, or 0 if the sign changed. */
+export type HoldAcceleration = (stepS: number, accelerationG: number) => number;
+
+/**
+ * Vibration must be smoothed away before the hold, but smoothing would stretch a jolt beyond
+ * 150 ms. A median over twice that time removes such jolts first.
+ */
+export function createAccelerationHold(vibration: Readonly<Vibration>): HoldAcceleration {
+  const medianWindow = createSampleWindow(2 * HOLD_DURATION_S);
+  const holdWindow = createSampleWindow(HOLD_DURATION_S);
+  let timeS = 0;
+  let smoothedG = 0;
+
+  return (stepS, accelerationG) => {
+    timeS += stepS;
+    medianWindow.addSample(timeS, accelerationG);
+    const noiseMps2 = Math.sqrt(((vibration.forceVariance / 3) * stepS) / REFERENCE_STEP_S);
+    const smoothingS = Math.min(SMOOTHING_S_PER_MPS2 * noiseMps2, MAX_SMOOTHING_S);
+    smoothedG += (medianWindow.getQuantile(0.5) - smoothedG) * getLowPassWeight(stepS, smoothingS);
+    holdWindow.addSample(timeS, smoothedG);
+    return Math.max(holdWindow.getQuantile(0), 0) + Math.min(holdWindow.getQuantile(1), 0);
+  };
+}

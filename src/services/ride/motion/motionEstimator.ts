@@ -1,0 +1,199 @@
+import type { Calibration, LiveMotion } from '@/types/ride';
+import type { MotionSample } from '@/types/sensors';
+import { createEmitter, type Subscribe } from '@/utils/createEmitter';
+
+import { GRAVITY_MPS2, RAD_PER_DEG, STANDSTILL_SPEED_MPS } from '../rideConstants';
+
+import { createAccelerationHold } from './heldAcceleration';
+import { createInertialFilter } from './inertialFilter';
+import { getLowPassWeight } from './lowPass';
+import {
+  convertToMountFrame,
+  createMountFrame,
+  isFaceUp,
+  reverseMountFrame,
+  selectUpVector,
+  type MountFrame,
+} from './mountFrame';
+import { createBlockAverager, getRestingMean, type MotionBlock } from './restDetection';
+import { createSlopeEstimator } from './slopeEstimator';
+import { blendVector, createVector, getAngleRad, getLength, type Vector } from './vector';
+import { createVibrationMeter } from './vibrationMeter';
+
+const SMOOTHING_TIME_CONSTANT_S = 0.2;
+/** A longer interval between samples is a pause, across which nothing is integrated. */
+const MAX_SAMPLE_GAP_S = 0.5;
+/** Without fixes, the inertial filter carries the speed for this long. */
+const MAX_FIX_GAP_S = 30;
+const REST_BLOCK_COUNT = 4;
+/** A larger change of the up vector at rest means that the device was mounted differently. */
+const REMOUNT_ANGLE_RAD = 12 * RAD_PER_DEG;
+/** Beyond the range of any phone's sensors. */
+const MAX_FORCE_MPS2 = 1000;
+const MAX_RATE_RADPS = 200;
+
+export type MotionEstimate = LiveMotion & {
+  /** The acceleration that has been held for 150 ms. */
+  heldG: number;
+  /** More current than the last fix, whose speed it is if there is no gyroscope. */
+  speedMps: number;
+  /** False while the values are too uncertain to record a maximum. */
+  isSettled: boolean;
+};
+
+export type MotionEstimator = {
+  /** Updated in place by each accelerometer sample. */
+  estimate: Readonly<MotionEstimate>;
+  /** Half-second means in device axes. */
+  onBlock: Subscribe<MotionBlock>;
+  addGyroscopeSample(sample: MotionSample): void;
+  /** Returns false if the sample was ignored as a duplicate or as invalid. */
+  addAccelerometerSample(sample: MotionSample): boolean;
+  addSpeed(speedMps: number): void;
+  setCalibration(calibration: Calibration | null): void;
+};
+
+/** Lean and g from the inertial filter, or from plain tilt without a gyroscope or a speed. */
+export function createMotionEstimator(): MotionEstimator {
+  const estimate = { leanDeg: 0, longitudinalG: 0, heldG: 0, speedMps: 0, isSettled: false };
+  const blocks = createEmitter<MotionBlock>();
+  const vibrationMeter = createVibrationMeter();
+  const { vibration } = vibrationMeter;
+  const blockAverager = createBlockAverager(vibration);
+  const holdAcceleration = createAccelerationHold(vibration);
+  const deviceRate = createVector();
+  const noRate = createVector();
+  const smoothedDeviceForce = createVector();
+  const force = createVector();
+  const rate = createVector();
+  const recentMotion = { force: createVector(), rate: createVector() };
+  let inertialFilter = createInertialFilter(recentMotion, vibration);
+  let slopeEstimator = createSlopeEstimator();
+  let calibration: Calibration | null = null;
+  let frame: MountFrame | null = null;
+  let recentBlocks: MotionBlock[] = [];
+  let gyroscopeTimeS = -Infinity;
+  let sampleTimeS = -Infinity;
+  let fixSpeedMps = 0;
+  let fixAgeS = Infinity;
+  let isFixPending = false;
+
+  function setFrame(newFrame: MountFrame) {
+    frame = newFrame;
+    inertialFilter = createInertialFilter(recentMotion, vibration);
+    slopeEstimator = createSlopeEstimator();
+    convertToMountFrame(recentMotion.force, smoothedDeviceForce, frame);
+    convertToMountFrame(recentMotion.rate, deviceRate, frame);
+  }
+
+  function applyRest() {
+    const hasSpeed = fixAgeS < MAX_FIX_GAP_S;
+    if (!frame || recentBlocks.length < REST_BLOCK_COUNT) return;
+    if (hasSpeed && Math.max(fixSpeedMps, estimate.speedMps) > STANDSTILL_SPEED_MPS) return;
+    const restingMean = getRestingMean(recentBlocks);
+    if (!restingMean) return;
+
+    const up = selectUpVector(calibration, restingMean.force);
+    if (getAngleRad(up, frame.up) > REMOUNT_ANGLE_RAD) setFrame(createMountFrame(up));
+    if (!hasSpeed) return;
+    convertToMountFrame(restingMean.force, restingMean.force, frame);
+    convertToMountFrame(restingMean.rate, restingMean.rate, frame);
+    inertialFilter.addRest(restingMean);
+  }
+
+  function addBlock(block: MotionBlock) {
+    recentBlocks = [...recentBlocks.slice(1 - REST_BLOCK_COUNT), block];
+    applyRest();
+    blocks.emit(block);
+  }
+
+  function resumeAfterPause(sample: Vector, pauseS: number) {
+    blendVector(smoothedDeviceForce, sample, 1);
+    recentBlocks = [];
+    inertialFilter.stop();
+    fixAgeS = pauseS > 0 ? fixAgeS + pauseS : Infinity;
+    if (!frame) setFrame(createMountFrame(selectUpVector(calibration, sample)));
+  }
+
+  function applyFix(currentFrame: MountFrame) {
+    isFixPending = false;
+    fixAgeS = 0;
+    slopeEstimator.addSpeed(fixSpeedMps);
+    if (isFaceUp(currentFrame) && slopeEstimator.isReversed()) {
+      setFrame(reverseMountFrame(currentFrame));
+    }
+    inertialFilter.addSpeed(fixSpeedMps);
+  }
+
+  function updateEstimate(stepS: number, weight: number, hasRate: boolean) {
+    let leanDeg: number;
+    let accelerationMps2: number;
+    if (hasRate && fixAgeS < MAX_FIX_GAP_S) {
+      inertialFilter.addSample(stepS, force, rate, fixSpeedMps);
+      const inertial = inertialFilter.estimate;
+      leanDeg = estimate.leanDeg + (inertial.leanRad / RAD_PER_DEG - estimate.leanDeg) * weight;
+      accelerationMps2 = inertial.accelerationMps2;
+      estimate.speedMps = inertial.speedMps;
+      estimate.isSettled = inertial.isSettled;
+    } else {
+      inertialFilter.stop();
+      leanDeg = Math.atan2(recentMotion.force.y, recentMotion.force.z) / RAD_PER_DEG;
+      accelerationMps2 = force.x - slopeEstimator.getSlopeForceMps2();
+      estimate.speedMps = fixSpeedMps;
+      estimate.isSettled = !hasRate;
+    }
+    const accelerationG = accelerationMps2 / GRAVITY_MPS2;
+    estimate.leanDeg = leanDeg;
+    estimate.longitudinalG += (accelerationG - estimate.longitudinalG) * weight;
+    estimate.heldG = holdAcceleration(stepS, estimate.isSettled ? accelerationG : 0);
+  }
+
+  function processSample(stepS: number, sample: Vector, currentFrame: MountFrame) {
+    const hasRate = Math.abs(sampleTimeS - gyroscopeTimeS) < MAX_SAMPLE_GAP_S;
+    const sampleRate = hasRate ? deviceRate : noRate;
+    const weight = getLowPassWeight(stepS, SMOOTHING_TIME_CONSTANT_S);
+    vibrationMeter.addSample(stepS, sample, sampleRate);
+    convertToMountFrame(force, sample, currentFrame);
+    convertToMountFrame(rate, sampleRate, currentFrame);
+    blendVector(smoothedDeviceForce, sample, weight);
+    blendVector(recentMotion.force, force, weight);
+    blendVector(recentMotion.rate, rate, weight);
+    slopeEstimator.addSample(stepS, force.x);
+    fixAgeS += stepS;
+    if (isFixPending) applyFix(currentFrame);
+    if (frame === currentFrame) updateEstimate(stepS, weight, hasRate);
+
+    const block = blockAverager.addSample(stepS, sample, sampleRate);
+    if (block) addBlock(block);
+  }
+
+  return {
+    estimate,
+    onBlock: blocks.subscribe,
+    addGyroscopeSample(sample) {
+      const isValid = getLength(sample) < MAX_RATE_RADPS;
+      if (!isValid) return;
+      gyroscopeTimeS = sample.timeS;
+      blendVector(deviceRate, sample, 1);
+    },
+    addAccelerometerSample(sample) {
+      const stepS = sample.timeS - sampleTimeS;
+      const isValid = getLength(sample) < MAX_FORCE_MPS2 && Number.isFinite(sample.timeS);
+      if (!isValid || stepS === 0) return false;
+      sampleTimeS = sample.timeS;
+      if (frame && stepS > 0 && stepS < MAX_SAMPLE_GAP_S) processSample(stepS, sample, frame);
+      else resumeAfterPause(sample, stepS);
+      return true;
+    },
+    addSpeed(speedMps) {
+      fixSpeedMps = speedMps;
+      isFixPending = true;
+    },
+    setCalibration(newCalibration) {
+      calibration = newCalibration;
+      if (!frame) return;
+      setFrame(createMountFrame(selectUpVector(calibration, smoothedDeviceForce)));
+      applyRest();
+    },
+  };
+}
