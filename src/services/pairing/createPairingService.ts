@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createTimer } from '@/services/connection/timer';
 import type { RecordStorage } from '@/services/storage/recordStorage';
 import { getErrorCode } from '@/services/wireless/connectionError';
 import type { PermissionStore } from '@/store/permissionStore';
 import type { PhoneStore } from '@/store/phoneStore';
-import type { CancelTimeout, Clock } from '@/types/clock';
+import type { Clock } from '@/types/clock';
 import type {
   PairingEvent,
   PairingLink,
@@ -46,8 +47,8 @@ type Dependencies = {
 export function createPairingService(dependencies: Dependencies): PairingService {
   const { peerLink, phones, permissions, storage, clock, random, lifecycle } = dependencies;
   const store = createStore<PairingState>(() => CLOSED_STATE);
+  const stillWaitingTimer = createTimer(clock);
   let subscriptions: Unsubscribe[] = [];
-  let cancelStillWaiting: CancelTimeout | undefined;
   let peerName: Promise<string> | undefined;
   let pendingRequest: PairRequest | null = null;
   let pairedPhoneId: string | null = null;
@@ -67,15 +68,14 @@ export function createPairingService(dependencies: Dependencies): PairingService
   function enterWaiting(notice: PairingNotice | null) {
     pendingRequest = null;
     store.setState({ step: 'waiting', errorCode: null, notice, phoneName: null });
-    cancelStillWaiting?.();
-    cancelStillWaiting = clock.startTimeout(STILL_WAITING_DELAY_MS, () =>
+    stillWaitingTimer.start(STILL_WAITING_DELAY_MS, () =>
       store.setState({ notice: 'stillWaiting' }),
     );
   }
 
   async function startAdvertising() {
     const currentAttemptId = ++attemptId;
-    cancelStillWaiting?.();
+    stillWaitingTimer.cancel();
     store.setState({ step: 'starting', errorCode: null, notice: null, phoneName: null });
     peerName ??= loadPeerName(storage, random);
     const name = await peerName;
@@ -126,7 +126,7 @@ export function createPairingService(dependencies: Dependencies): PairingService
   }
 
   function handlePairRequest(request: PairRequest) {
-    cancelStillWaiting?.();
+    stillWaitingTimer.cancel();
     pendingRequest = request;
     store.setState({ step: 'request', notice: null, phoneName: request.phoneName });
   }
@@ -214,7 +214,7 @@ export function createPairingService(dependencies: Dependencies): PairingService
     attemptId += 1;
     pendingRequest = null;
     pairedPhoneId = null;
-    cancelStillWaiting?.();
+    stillWaitingTimer.cancel();
     subscriptions.forEach((unsubscribe) => unsubscribe());
     store.setState(CLOSED_STATE);
     peerLink.stopAdvertising();

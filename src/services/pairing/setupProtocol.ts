@@ -12,7 +12,14 @@ export const BSSID_CHECK_TIMEOUT_MS = 90_000;
 
 export const pairingCodeSchema = z.string().length(PAIRING_CODE_LENGTH).regex(/^\d+$/);
 
-const bssidSchema = z.mac().nullable();
+export const bssidSchema = z.mac().nullable();
+
+/** Line breaks and bidirectional overrides would let a name rearrange the text around it. */
+export const requestedNameSchema = z
+  .string()
+  .transform((name) => name.replace(/[\p{Cc}\u2028-\u202e\u2066-\u2069]+/gu, ' '))
+  .pipe(phoneNameSchema);
+
 const tokenSchema = z.string().min(1).max(64);
 const bluetoothNameSchema = z.string().max(248).nullable();
 
@@ -20,7 +27,7 @@ export const companionMessageSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('pairRequest'),
     code: pairingCodeSchema,
-    phoneName: phoneNameSchema,
+    phoneName: requestedNameSchema,
     bssid: bssidSchema,
   }),
   z.object({ type: z.literal('bssidReport'), token: tokenSchema, bssid: bssidSchema }),

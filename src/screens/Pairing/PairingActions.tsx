@@ -1,0 +1,79 @@
+import { ButtonRow } from '@/components/ButtonRow';
+import type { PillButtonProps } from '@/components/PillButton';
+import { useRemedyAction } from '@/hooks/useRemedyAction';
+import { useServices } from '@/hooks/useServices';
+import { useTranslator } from '@/i18n/TranslatorContext';
+import { openMainScreen } from '@/navigation/navigationRef';
+import { ERROR_REMEDIES } from '@/services/connection/errorRemedies';
+import type { PairingState } from '@/types/pairing';
+
+type Props = { state: PairingState; isLocked: boolean; onLeave(): void };
+
+/** The speed lock disables every action except those that leave the screen. */
+export function PairingActions({ state, isLocked, onLeave }: Props) {
+  const { step, errorCode, notice } = state;
+  const { pairing } = useServices();
+  const { t } = useTranslator();
+  const remedyAction = useRemedyAction(errorCode);
+
+  function createAction(testID: string, props: PillButtonProps): PillButtonProps {
+    return { testID, disabled: isLocked, ...props };
+  }
+
+  const leave: PillButtonProps = {
+    testID: 'pairing-not-now',
+    label: t('common.notNow'),
+    variant: 'outlined',
+    onPress: onLeave,
+  };
+  const skip = createAction('pairing-skip', {
+    label: t('pairing.skip'),
+    variant: 'outlined',
+    onPress: pairing.skipBond,
+  });
+  const retry = createAction('pairing-retry', {
+    label: t('common.retry'),
+    icon: 'refresh',
+    onPress: pairing.retry,
+  });
+
+  function getActions(): PillButtonProps[] {
+    if (errorCode) {
+      const needsRetryOnly = !remedyAction || ERROR_REMEDIES[errorCode].action === 'retry';
+      const remedy = needsRetryOnly ? retry : createAction('pairing-remedy', remedyAction);
+      return [step === 'bonding' ? skip : leave, remedy];
+    }
+    if (step === 'request' || step === 'accepted') {
+      return [
+        createAction('pairing-decline', {
+          label: t('pairing.decline'),
+          variant: 'outlined',
+          onPress: pairing.declineRequest,
+        }),
+        createAction('pairing-accept', {
+          label: t('pairing.accept'),
+          icon: 'check',
+          onPress: pairing.acceptRequest,
+        }),
+      ];
+    }
+    if (step === 'bonding') return [skip, { ...retry, variant: 'outlined' }];
+    if (step === 'paired') {
+      const openHome = () => openMainScreen('Home');
+      return [
+        { testID: 'pairing-done', label: t('pairing.done'), icon: 'check', onPress: openHome },
+      ];
+    }
+    if (notice !== 'stillWaiting') return [leave];
+    return [
+      leave,
+      createAction('pairing-new-code', {
+        label: t('pairing.newCode'),
+        icon: 'refresh',
+        onPress: pairing.regenerateCode,
+      }),
+    ];
+  }
+
+  return <ButtonRow actions={getActions()} />;
+}
