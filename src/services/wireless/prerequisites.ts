@@ -1,4 +1,4 @@
-import type { PermissionStore } from '@/store/permissionStore';
+import type { PermissionStatuses, PermissionStore } from '@/store/permissionStore';
 import type { ConnectionErrorCode } from '@/types/connection';
 import type { WifiDirectRadio } from '@/types/radios';
 import type { LocationService } from '@/types/sensors';
@@ -13,6 +13,14 @@ export function getWifiDirectPermission(apiLevel: number): 'nearbyWifi' | 'locat
 
 export function getPermissionErrorCode(apiLevel: number): ConnectionErrorCode {
   return getWifiDirectPermission(apiLevel) === 'location' ? 'locationDenied' : 'nearbyWifiDenied';
+}
+
+/** Returns the code for a permission that group creation needs and lacks, or null. */
+export function findDeniedPermission(apiLevel: number, statuses: PermissionStatuses) {
+  const isGranted = statuses[getWifiDirectPermission(apiLevel)] === 'granted';
+  return isGranted || apiLevel < LOCATION_ENFORCED_API_LEVEL
+    ? null
+    : getPermissionErrorCode(apiLevel);
 }
 
 export type PrerequisiteDependencies = {
@@ -30,8 +38,8 @@ export async function findMissingPrerequisite({
   location,
 }: PrerequisiteDependencies): Promise<ConnectionErrorCode | null> {
   if (!wifiDirect.isEnabled()) return 'wifiOff';
-  if (apiLevel < LOCATION_ENFORCED_API_LEVEL) return null;
-  const permission = getWifiDirectPermission(apiLevel);
-  if (permissions.getState()[permission] !== 'granted') return getPermissionErrorCode(apiLevel);
-  return permission === 'location' && !(await location.isEnabled()) ? 'locationOff' : null;
+  const permissionErrorCode = findDeniedPermission(apiLevel, permissions.getState());
+  if (permissionErrorCode) return permissionErrorCode;
+  const needsLocation = apiLevel >= LOCATION_ENFORCED_API_LEVEL && apiLevel < NEARBY_WIFI_API_LEVEL;
+  return needsLocation && !(await location.isEnabled()) ? 'locationOff' : null;
 }
