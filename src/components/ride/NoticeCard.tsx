@@ -1,0 +1,46 @@
+import { ScrollView, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import type { IconName } from '@/components/Icon';
+import { IconBadge } from '@/components/IconBadge';
+import { PillButton, type PillButtonProps } from '@/components/PillButton';
+import type { Accent } from '@/theme/colors';
+import { createStylesHook } from '@/theme/createStylesHook';
+
+type Props = {
+  icon: IconName;
+  accent: Accent;
+  title: string;
+  message: string;
+  action?: PillButtonProps;
+};
+
+/** A state for half a screen. It fills its parent, and its button stays in view if the text scrolls. */
+export function NoticeCard({ icon, accent, title, message, action }: Props) {
+  const styles = useStyles();
+
+  return (
+    <Card style={styles.card}>
+      <ScrollView aria-live="polite" contentContainerStyle={styles.content}>
+        <View style={styles.header}>
+          <IconBadge icon={icon} accent={accent} />
+          <AppText role="heading" variant="heading" style={styles.title}>
+            {title}
+          </AppText>
+        </View>
+        <AppText size={15} isSecondary>
+          {message}
+        </AppText>
+      </ScrollView>
+      {action && <PillButton {...action} />}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ scale }) => ({
+  card: { flex: 1, gap: scale(8), paddingVertical: scale(12) },
+  content: { flexGrow: 1, justifyContent: 'center', gap: scale(8) },
+  header: { flexDirection: 'row', alignItems: 'center', gap: scale(12) },
+  title: { flex: 1 },
+}));

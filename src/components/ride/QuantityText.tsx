@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import type { Quantity } from './rideFormat';
+
+const MIN_UNIT_SIZE = 15;
+const UNIT_SIZE_RATIO = 0.36;
+
+type Props = { quantity: Quantity | Quantity[]; size: number; color?: string; testID?: string };
+
+/** Large digits, each group followed by its smaller unit on the same baseline. */
+export function QuantityText({ quantity, size, color, testID }: Props) {
+  const { scale } = useTheme();
+  const unitSize = Math.max(MIN_UNIT_SIZE, size * UNIT_SIZE_RATIO);
+
+  return (
+    <View
+      testID={testID}
+      style={{ direction: 'ltr', flexDirection: 'row', gap: scale(unitSize * 0.4) }}
+    >
+      {[quantity].flat().map(({ value, unit }, index) => (
+        <View
+          key={index}
+          style={{ flexDirection: 'row', alignItems: 'baseline', gap: scale(unitSize * 0.2) }}
+        >
+          <AppText variant="value" size={size} color={color}>
+            {value}
+          </AppText>
+          {unit && (
+            <AppText variant="unit" size={unitSize} isSecondary>
+              {unit}
+            </AppText>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}

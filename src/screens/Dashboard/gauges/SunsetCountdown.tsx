@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { QuantityText } from '@/components/ride/QuantityText';
+import { MS_PER_MINUTE } from '@/components/ride/units';
+import { useDrawingSize } from '@/components/ride/useDrawingSize';
+import { useRideFormat } from '@/components/ride/useRideFormat';
+import { getSunsetCountdown } from '@/components/ride/useSunsetSummary';
+import { useEpochMs } from '@/hooks/useEpochMs';
+import { useTranslator } from '@/i18n/TranslatorContext';
+import type { SunState } from '@/types/ride';
+
+import { getReadoutSize } from '../dashboardMetrics';
+
+import { SunArc } from './SunArc';
+
+/** Marks where a language puts the duration in its sentence, so that it can be set in large digits. */
+const DURATION_MARKER = '\n';
+
+type Props = { sun: Extract<SunState, { status: 'normal' }> };
+
+export function SunsetCountdown({ sun }: Props) {
+  const { t } = useTranslator();
+  const { formatDuration, formatText } = useRideFormat();
+  const { size, onLayout } = useDrawingSize();
+  const nowEpochMs = useEpochMs(MS_PER_MINUTE);
+
+  const { key, durationMin } = getSunsetCountdown(sun, nowEpochMs);
+  const duration = formatDuration(durationMin);
+  const [textBefore, textAfter] = t(key, { duration: DURATION_MARKER })
+    .split(DURATION_MARKER)
+    .map((text) => text.trim());
+  const startEpochMs = Math.min(sun.sunriseEpochMs, sun.sunsetEpochMs);
+  const progress = (nowEpochMs - startEpochMs) / Math.abs(sun.sunsetEpochMs - sun.sunriseEpochMs);
+
+  return (
+    <View onLayout={onLayout} style={styles.countdown}>
+      <SunArc progress={progress} isNight={sun.isNight} />
+      <View
+        accessible
+        role="timer"
+        aria-label={t(key, { duration: formatText(duration) })}
+        style={styles.sentence}
+      >
+        {!!textBefore && (
+          <AppText variant="label" size={15} isSecondary isCentered>
+            {textBefore}
+          </AppText>
+        )}
+        <QuantityText quantity={duration} size={getReadoutSize(size)} />
+        {!!textAfter && (
+          <AppText variant="label" size={15} isSecondary isCentered>
+            {textAfter}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ countdown: { flex: 1 }, sentence: { alignItems: 'center' } });

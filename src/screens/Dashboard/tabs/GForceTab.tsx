@@ -1,0 +1,15 @@
+import { GForceGauge } from '../gauges/GForceGauge';
+import { MotionStatusNotice } from '../MotionStatusNotice';
+import { TabLayout } from '../TabLayout';
+import { useMaximaGroup } from '../useMaximaGroup';
+
+export function GForceTab() {
+  const { maxima, stats, resetAction } = useMaximaGroup('gForce');
+
+  return (
+    <TabLayout stats={stats} action={resetAction}>
+      <GForceGauge maxAccelG={maxima.maxAccelG} maxBrakeG={maxima.maxBrakeG} />
+      <MotionStatusNotice />
+    </TabLayout>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
+
+import type { PillButtonProps } from '@/components/PillButton';
+import { MISSING_VALUE, type Quantity } from '@/components/ride/rideFormat';
+import { useRideFormat } from '@/components/ride/useRideFormat';
+import { StatusMessage } from '@/components/StatusMessage';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import { useTranslator } from '@/i18n/TranslatorContext';
+import type { SunState } from '@/types/ride';
+
+import { SunsetCountdown } from '../gauges/SunsetCountdown';
+import { LocationGate } from '../LocationGate';
+import { TabLayout } from '../TabLayout';
+
+function SunInstrument({ sun }: { sun: SunState }) {
+  const { t } = useTranslator();
+
+  if (sun.status === 'normal') return <SunsetCountdown sun={sun} />;
+  if (sun.status === 'waiting') {
+    return (
+      <LocationGate isSignalStatusHidden>
+        <StatusMessage
+          icon="satellite-variant"
+          accent="amber"
+          title={t('dashboard.location.noFix')}
+          message={t('dashboard.location.noFixMessage')}
+        />
+      </LocationGate>
+    );
+  }
+  return (
+    <StatusMessage
+      icon={sun.isNight ? 'weather-night' : 'white-balance-sunny'}
+      accent={sun.isNight ? 'violet' : 'amber'}
+      title={t('dashboard.sun.noSunset')}
+      message={t(`dashboard.sun.${sun.status}`)}
+    />
+  );
+}
+
+export function SunsetTab() {
+  const { t, formatNumber, formatTimeParts } = useTranslator();
+  const { formatText } = useRideFormat();
+  const navigation = useNavigation();
+  const sun = useStore(useServices().ride.sun);
+  const reminderMin = useSetting('sunsetReminderMin');
+
+  function formatEventTime(event: 'sunrise' | 'sunset'): Quantity {
+    if (sun.status !== 'normal') return { value: MISSING_VALUE };
+    const { digits, dayPeriod } = formatTimeParts(sun[`${event}EpochMs`]);
+    return { value: digits, unit: dayPeriod ?? undefined };
+  }
+
+  const stats = (['sunset', 'sunrise'] as const).map((event) => ({
+    label: t(`dashboard.sun.${event}`),
+    quantity: formatEventTime(event),
+  }));
+
+  // This tab has no maxima to reset, so its button leads to the reminder's setting.
+  const duration = formatText({ value: formatNumber(reminderMin), unit: t('units.minute') });
+  const reminderAction: PillButtonProps = {
+    label: duration,
+    'aria-label': t('dashboard.sun.reminder', { duration }),
+    icon: 'car-light-dimmed',
+    onPress: () => navigation.navigate('Settings', { section: 'ride' }),
+  };
+
+  return (
+    <TabLayout stats={stats} action={reminderAction}>
+      <SunInstrument sun={sun} />
+    </TabLayout>
+  );
+}
