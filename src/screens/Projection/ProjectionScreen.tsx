@@ -1,0 +1,62 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { RideOverlay } from '@/components/ride/RideOverlay';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { useProjectionState } from '@/hooks/useProjectionState';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+import { selectHasSession } from '@/store/connectionStore';
+
+import { EdgeHandle } from './EdgeHandle';
+import { ProjectionMenu } from './ProjectionMenu';
+import { ProjectionStatus } from './ProjectionStatus';
+import { ProjectionVideo } from './ProjectionVideo';
+
+export function ProjectionScreen() {
+  const { connection, device, remoteControl } = useServices();
+  const isFocused = useIsFocused();
+  const hasSession = useStore(connection.store, selectHasSession);
+  const geometry = useProjectionState((state) => state.videoGeometry);
+  const isVideoVisible = useProjectionState((state) => state.isVideoVisible);
+  const showsRideOverlay = useSetting('rideOverlay');
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  useKeepAwake('projection');
+
+  useFocusEffect(
+    useCallback(() => {
+      connection.connect();
+      device.display.setImmersive(true);
+      return () => {
+        connection.pause();
+        device.display.setImmersive(false);
+      };
+    }, [connection, device]),
+  );
+
+  // Also covers a session that reconnects as paused while this screen is in front.
+  useEffect(() => {
+    if (isFocused && hasSession) connection.resume();
+  }, [connection, isFocused, hasSession]);
+
+  useEffect(() => {
+    remoteControl.setVideoFocused(isFocused && isVideoVisible && !isMenuOpen);
+    return () => remoteControl.setVideoFocused(false);
+  }, [remoteControl, isFocused, isVideoVisible, isMenuOpen]);
+
+  useEffect(() => remoteControl.onMenuRequest(() => setIsMenuOpen(true)), [remoteControl]);
+
+  return (
+    <View testID="projection-screen" style={styles.screen}>
+      {geometry && <ProjectionVideo geometry={geometry} />}
+      {!isVideoVisible && <ProjectionStatus />}
+      {isVideoVisible && showsRideOverlay && <RideOverlay />}
+      {isVideoVisible && !isMenuOpen && <EdgeHandle onOpen={() => setIsMenuOpen(true)} />}
+      {isMenuOpen && <ProjectionMenu onClose={() => setIsMenuOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: '#000000' } });
