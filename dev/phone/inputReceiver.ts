@@ -1,3 +1,6 @@
+import { checkRule, decodeStrictly } from './strictDecoding';
+import type { ChannelContext, PhoneChannel } from './types';
+
 import {
   InputEventSchema,
   InputMessageId,
@@ -9,9 +12,6 @@ import {
   type TouchInput,
 } from '@/services/projection/proto';
 import type { Size } from '@/types/projection';
-
-import { checkRule, decodeStrictly } from './strictDecoding';
-import type { ChannelContext, PhoneChannel } from './types';
 
 /** Accepts only consistent gestures within the content, and alternating presses and releases. */
 export function createInputReceiver(

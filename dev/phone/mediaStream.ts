@@ -1,3 +1,6 @@
+import { checkRule, decodeStrictly } from './strictDecoding';
+import type { ChannelContext, MediaClip, PhoneChannel, StreamRecord } from './types';
+
 import {
   type Codec,
   MediaAckSchema,
@@ -9,9 +12,6 @@ import {
   SinkState,
 } from '@/services/projection/proto';
 import type { CancelTimeout } from '@/types/clock';
-
-import { checkRule, decodeStrictly } from './strictDecoding';
-import type { ChannelContext, MediaClip, PhoneChannel, StreamRecord } from './types';
 
 export const MEDIA_TIMESTAMP_BYTE_COUNT = 8;
 const ACK_TIMEOUT_MS = 10_000;

@@ -1,3 +1,5 @@
+import { checkRule } from './strictDecoding';
+
 import {
   type AudioFormat,
   AudioStream,
@@ -10,8 +12,6 @@ import {
   type VideoFormat,
 } from '@/services/projection/proto';
 import type { Size } from '@/types/projection';
-
-import { checkRule } from './strictDecoding';
 
 const FRAME_SIZES: Partial<Record<number, Size>> = {
   [Resolution.LANDSCAPE_480P]: { width: 800, height: 480 },
