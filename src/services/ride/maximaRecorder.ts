@@ -50,7 +50,7 @@ export function createMaximaRecorder(initialMaxima: RideMaxima): MaximaRecorder 
   let leftBeforeCornerDeg = maxima.maxLeanLeftDeg;
   let rightBeforeCornerDeg = maxima.maxLeanRightDeg;
 
-  function recordLean(leanDeg: number, speedMps: number | null) {
+  function recordLean({ leanDeg, leanNoiseDeg }: MotionEstimate, speedMps: number | null) {
     const isUpright = Math.abs(leanDeg) < UPRIGHT_RANGE_DEG || leanDeg * previousLeanDeg < 0;
     previousLeanDeg = leanDeg;
     if (Math.abs(leanDeg) > MAX_LEAN_DEG) {
@@ -63,8 +63,8 @@ export function createMaximaRecorder(initialMaxima: RideMaxima): MaximaRecorder 
       rightBeforeCornerDeg = maxima.maxLeanRightDeg;
       isLeanRecording = true;
     } else if (isLeanRecording && speedMps !== null && speedMps > MIN_LEAN_SPEED_MPS) {
-      maxima.maxLeanLeftDeg = Math.max(maxima.maxLeanLeftDeg, -leanDeg);
-      maxima.maxLeanRightDeg = Math.max(maxima.maxLeanRightDeg, leanDeg);
+      maxima.maxLeanLeftDeg = Math.max(maxima.maxLeanLeftDeg, -leanDeg - leanNoiseDeg);
+      maxima.maxLeanRightDeg = Math.max(maxima.maxLeanRightDeg, leanDeg - leanNoiseDeg);
     }
   }
 
@@ -73,11 +73,11 @@ export function createMaximaRecorder(initialMaxima: RideMaxima): MaximaRecorder 
       if (!shallow(snapshot, maxima)) snapshot = { ...maxima };
       return snapshot;
     },
-    addMotion({ leanDeg, heldG, isSettled }, speedMps) {
-      recordLean(leanDeg, isSettled ? speedMps : null);
+    addMotion(estimate, speedMps) {
+      recordLean(estimate, estimate.isSettled ? speedMps : null);
       if (speedMps === null || speedMps <= MIN_G_FORCE_SPEED_MPS) return;
-      maxima.maxAccelG = Math.max(maxima.maxAccelG, heldG);
-      maxima.maxBrakeG = Math.max(maxima.maxBrakeG, -heldG);
+      maxima.maxAccelG = Math.max(maxima.maxAccelG, estimate.heldG);
+      maxima.maxBrakeG = Math.max(maxima.maxBrakeG, -estimate.heldG);
     },
     addFix({ speedMps, altitudeM }) {
       maxima.maxSpeedMs = Math.max(maxima.maxSpeedMs, speedMps);

@@ -1,12 +1,11 @@
 import { getLowPassWeight } from './lowPass';
-import type { Vibration } from './restDetection';
 import { createSampleWindow } from './sampleWindow';
+import type { Vibration } from './vibrationMeter';
 
 const HOLD_DURATION_S = 0.15;
-/** Smoothing time per m/s² of vibration at 50 Hz. A clean signal is not smoothed. */
+/** Smoothing time per m/s² of vibration on one axis. A clean signal is not smoothed. */
 const SMOOTHING_S_PER_MPS2 = 0.1;
 const MAX_SMOOTHING_S = 0.4;
-const REFERENCE_STEP_S = 0.02;
 
 /** Returns the smallest same-sign value of the last 150 ms, or 0 if the sign changed. */
 export type HoldAcceleration = (stepS: number, accelerationG: number) => number;
@@ -19,14 +18,16 @@ export function createAccelerationHold(vibration: Readonly<Vibration>): HoldAcce
   const medianWindow = createSampleWindow(2 * HOLD_DURATION_S);
   const holdWindow = createSampleWindow(HOLD_DURATION_S);
   let timeS = 0;
+  let firstStageG = 0;
   let smoothedG = 0;
 
   return (stepS, accelerationG) => {
     timeS += stepS;
     medianWindow.addSample(timeS, accelerationG);
-    const noiseMps2 = Math.sqrt(((vibration.forceVariance / 3) * stepS) / REFERENCE_STEP_S);
-    const smoothingS = Math.min(SMOOTHING_S_PER_MPS2 * noiseMps2, MAX_SMOOTHING_S);
-    smoothedG += (medianWindow.getQuantile(0.5) - smoothedG) * getLowPassWeight(stepS, smoothingS);
+    const smoothingS = Math.min(SMOOTHING_S_PER_MPS2 * vibration.noiseMps2, MAX_SMOOTHING_S);
+    const weight = getLowPassWeight(stepS, smoothingS);
+    firstStageG += (medianWindow.getQuantile(0.5) - firstStageG) * weight;
+    smoothedG += (firstStageG - smoothedG) * weight;
     holdWindow.addSample(timeS, smoothedG);
     return Math.max(holdWindow.getQuantile(0), 0) + Math.min(holdWindow.getQuantile(1), 0);
   };

@@ -2,7 +2,9 @@ import { clamp } from '@/utils/clamp';
 
 import { GRAVITY_MPS2, RAD_PER_DEG, STANDSTILL_SPEED_MPS } from '../rideConstants';
 
+import { createBalanceConstraint } from './balanceConstraint';
 import {
+  BALANCE_FACTOR,
   createUncertaintyModel,
   FIX_LATENCY,
   FORCE_BIAS_Z,
@@ -20,9 +22,10 @@ import {
   VELOCITY_Z,
 } from './inertialModel';
 import { createKalmanFilter, createSparseRow, type SparseRow } from './kalmanFilter';
-import type { MeanMotion, Vibration } from './restDetection';
+import type { MeanMotion } from './restDetection';
 import { createSpeedHistory } from './speedHistory';
 import { blendVector, createVector, getDotProduct, setVector, type Vector } from './vector';
+import type { Vibration } from './vibrationMeter';
 
 /** Every sample is integrated, but the covariance and the corrections run at about 10 Hz. */
 const CORRECTION_INTERVAL_S = 0.095;
@@ -38,6 +41,7 @@ const FORCE_BIAS_DEVIATION_MPS2 = 0.2;
 const TRAVEL_YAW_DEVIATION_RAD = 15 * RAD_PER_DEG;
 const TRAVEL_PITCH_DEVIATION_RAD = 4 * RAD_PER_DEG;
 const FIX_LATENCY_DEVIATION_S = 0.25;
+const BALANCE_FACTOR_DEVIATION = 0.04;
 const VELOCITY_DEVIATION_MPS = 20;
 
 // Standard deviations of the measurements.
@@ -49,7 +53,7 @@ const SLIP_DEVIATION_RAD = 0.02;
 /** The device sits about this far from the axes that the vehicle rotates about. */
 const LEVER_ARM_M = 1;
 /** A resting gyroscope's output is only a guide to its bias under vibration. */
-const RESTING_BIAS_DEVIATION_RADPS = 0.01;
+const RESTING_BIAS_DEVIATION_RADPS = 0.005;
 
 const MAX_INNOVATION_DEVIATIONS = 5;
 const SETTLED_ATTITUDE_RAD = 3 * RAD_PER_DEG;
@@ -70,8 +74,9 @@ export type InertialFilter = {
   /** A stopped filter starts again from `fixSpeedMps` and `recentMotion`. */
   addSample(stepS: number, force: Vector, rate: Vector, fixSpeedMps: number): void;
   addSpeed(speedMps: number): void;
-  /** `mean` was measured while the vehicle stood still. */
-  addRest(mean: MeanMotion): void;
+  /** The two means are measured while the vehicle stands still. */
+  setRestingRate(meanRate: Vector): void;
+  setRestingForce(meanForce: Vector): void;
 };
 
 /**
@@ -81,6 +86,7 @@ export type InertialFilter = {
 export function createInertialFilter(
   recentMotion: Readonly<MeanMotion>,
   vibration: Readonly<Vibration>,
+  isMotorcycle: boolean,
 ): InertialFilter {
   const filter = createKalmanFilter(STATE_COUNT);
   const { state } = filter;
@@ -90,7 +96,15 @@ export function createInertialFilter(
   const integrated = { up: createVector(), acceleration: createVector() };
   const travel = { forward: createVector(), left: createVector(), up: createVector() };
   const velocity = createVector();
-  const meanRate = createVector();
+  const meanMotion = { force: createVector(), rate: createVector() };
+  const meanRate = meanMotion.rate;
+  const applyBalance = createBalanceConstraint(filter, {
+    travel,
+    gravityDirection: integrated.up,
+    meanMotion,
+    estimate,
+    vibration,
+  });
   const lateralRow = createSparseRow([VELOCITY_X, VELOCITY_Y, VELOCITY_Z, TRAVEL_YAW]);
   const verticalRow = createSparseRow([VELOCITY_X, VELOCITY_Y, VELOCITY_Z, TRAVEL_PITCH]);
   const speedRow = createSparseRow([VELOCITY_X, VELOCITY_Y, VELOCITY_Z, PITCH, FIX_LATENCY]);
@@ -173,6 +187,8 @@ export function createInertialFilter(
   function runCorrection() {
     propagateUncertainty(pendingS, pendingS / pendingSampleCount, meanRate);
     speedHistory.addStep(pendingS, pendingSpeedChangeMps);
+    readState();
+    if (isMotorcycle) applyBalance(pendingS, pendingSampleCount);
     pendingS = 0;
     pendingSampleCount = 0;
     pendingSpeedChangeMps = 0;
@@ -200,6 +216,7 @@ export function createInertialFilter(
   filter.resetState(FORCE_BIAS_Z, 0, FORCE_BIAS_DEVIATION_MPS2);
   filter.resetState(TRAVEL_YAW, 0, TRAVEL_YAW_DEVIATION_RAD);
   filter.resetState(TRAVEL_PITCH, 0, TRAVEL_PITCH_DEVIATION_RAD);
+  filter.resetState(BALANCE_FACTOR, 1, BALANCE_FACTOR_DEVIATION);
   filter.resetState(FIX_LATENCY, TYPICAL_FIX_LATENCY_S, FIX_LATENCY_DEVIATION_S);
   readState();
 
@@ -218,6 +235,7 @@ export function createInertialFilter(
       pendingS += stepS;
       pendingSampleCount += 1;
       pendingSpeedChangeMps += estimate.accelerationMps2 * stepS;
+      blendVector(meanMotion.force, force, 1 / pendingSampleCount);
       blendVector(meanRate, rate, 1 / pendingSampleCount);
       if (pendingS >= CORRECTION_INTERVAL_S) runCorrection();
     },
@@ -229,8 +247,8 @@ export function createInertialFilter(
       if (!isAccepted && wasLastFixRejected) restart(speedMps);
       else wasLastFixRejected = !isAccepted;
     },
-    addRest({ force, rate }) {
-      resetRateBias(rate, RESTING_BIAS_DEVIATION_RADPS);
+    setRestingRate: (rate) => resetRateBias(rate, RESTING_BIAS_DEVIATION_RADPS),
+    setRestingForce(force) {
       if (!isRunning || !estimate.isSettled) resetMotion(force, RESTING_ATTITUDE_DEVIATION_RAD, 0);
     },
   };

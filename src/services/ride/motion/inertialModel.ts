@@ -7,8 +7,8 @@ import { clamp } from '@/utils/clamp';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../rideConstants';
 
 import { createSparseRow, type KalmanFilter } from './kalmanFilter';
-import type { Vibration } from './restDetection';
 import { setVector, type Vector } from './vector';
+import type { Vibration } from './vibrationMeter';
 
 export const ROLL = 0;
 export const PITCH = 1;
@@ -23,7 +23,9 @@ export const FORCE_BIAS_Z = 8;
 export const TRAVEL_YAW = 9;
 export const TRAVEL_PITCH = 10;
 export const FIX_LATENCY = 11;
-export const STATE_COUNT = 12;
+/** The share of the lean that a turn accounts for. Wide tyres make it less than 1. */
+export const BALANCE_FACTOR = 12;
+export const STATE_COUNT = 13;
 
 /** Keeps the Euler angles away from their singularity when the device is handled. */
 const MAX_PITCH_RAD = 80 * RAD_PER_DEG;
@@ -34,6 +36,7 @@ const FORCE_NOISE = 0.08;
 const RATE_BIAS_DRIFT = 0.0003;
 const FORCE_BIAS_DRIFT = 0.003;
 const TRAVEL_DIRECTION_DRIFT = 0.001;
+const BALANCE_FACTOR_DRIFT = 0.002;
 const FIX_LATENCY_DRIFT = 0.003;
 /** Scale and alignment errors of the gyroscope, as noise in proportion to the rate. */
 const RATE_SCALE_NOISE = 0.01;
@@ -164,6 +167,7 @@ export function createUncertaintyModel(
     filter.addVariance(FORCE_BIAS_Z, FORCE_BIAS_DRIFT ** 2 * stepS);
     filter.addVariance(TRAVEL_YAW, TRAVEL_DIRECTION_DRIFT ** 2 * stepS);
     filter.addVariance(TRAVEL_PITCH, TRAVEL_DIRECTION_DRIFT ** 2 * stepS);
+    filter.addVariance(BALANCE_FACTOR, BALANCE_FACTOR_DRIFT ** 2 * stepS);
     filter.addVariance(FIX_LATENCY, FIX_LATENCY_DRIFT ** 2 * stepS);
   };
 }

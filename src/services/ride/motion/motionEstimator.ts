@@ -10,6 +10,7 @@ import { getLowPassWeight } from './lowPass';
 import {
   convertToMountFrame,
   createMountFrame,
+  getMountVector,
   isFaceUp,
   reverseMountFrame,
   selectUpVector,
@@ -25,6 +26,9 @@ const SMOOTHING_TIME_CONSTANT_S = 0.2;
 const MAX_SAMPLE_GAP_S = 0.5;
 /** Without fixes, the inertial filter carries the speed for this long. */
 const MAX_FIX_GAP_S = 30;
+/** The inertial filter starts from a mean, because one sample is mostly vibration. */
+const WARM_UP_SAMPLE_COUNT = 5;
+const LEAN_NOISE_DEG_PER_MPS2 = 0.25;
 const REST_BLOCK_COUNT = 4;
 /** A larger change of the up vector at rest means that the device was mounted differently. */
 const REMOUNT_ANGLE_RAD = 12 * RAD_PER_DEG;
@@ -35,6 +39,8 @@ const MAX_RATE_RADPS = 200;
 export type MotionEstimate = LiveMotion & {
   /** The acceleration that has been held for 150 ms. */
   heldG: number;
+  /** How far vibration typically lifts the peak of `leanDeg` above the true lean. */
+  leanNoiseDeg: number;
   /** More current than the last fix, whose speed it is if there is no gyroscope. */
   speedMps: number;
   /** False while the values are too uncertain to record a maximum. */
@@ -55,7 +61,14 @@ export type MotionEstimator = {
 
 /** Lean and g from the inertial filter, or from plain tilt without a gyroscope or a speed. */
 export function createMotionEstimator(): MotionEstimator {
-  const estimate = { leanDeg: 0, longitudinalG: 0, heldG: 0, speedMps: 0, isSettled: false };
+  const estimate = {
+    leanDeg: 0,
+    longitudinalG: 0,
+    heldG: 0,
+    leanNoiseDeg: 0,
+    speedMps: 0,
+    isSettled: false,
+  };
   const blocks = createEmitter<MotionBlock>();
   const vibrationMeter = createVibrationMeter();
   const { vibration } = vibrationMeter;
@@ -67,10 +80,12 @@ export function createMotionEstimator(): MotionEstimator {
   const force = createVector();
   const rate = createVector();
   const recentMotion = { force: createVector(), rate: createVector() };
-  let inertialFilter = createInertialFilter(recentMotion, vibration);
+  let inertialFilter = createInertialFilter(recentMotion, vibration, false);
   let slopeEstimator = createSlopeEstimator();
   let calibration: Calibration | null = null;
   let frame: MountFrame | null = null;
+  let restingDeviceRate: Vector | null = null;
+  let sampleCount = 0;
   let recentBlocks: MotionBlock[] = [];
   let gyroscopeTimeS = -Infinity;
   let sampleTimeS = -Infinity;
@@ -80,7 +95,12 @@ export function createMotionEstimator(): MotionEstimator {
 
   function setFrame(newFrame: MountFrame) {
     frame = newFrame;
-    inertialFilter = createInertialFilter(recentMotion, vibration);
+    inertialFilter = createInertialFilter(
+      recentMotion,
+      vibration,
+      calibration?.mount === 'motorcycle',
+    );
+    if (restingDeviceRate) inertialFilter.setRestingRate(getMountVector(restingDeviceRate, frame));
     slopeEstimator = createSlopeEstimator();
     convertToMountFrame(recentMotion.force, smoothedDeviceForce, frame);
     convertToMountFrame(recentMotion.rate, deviceRate, frame);
@@ -96,9 +116,9 @@ export function createMotionEstimator(): MotionEstimator {
     const up = selectUpVector(calibration, restingMean.force);
     if (getAngleRad(up, frame.up) > REMOUNT_ANGLE_RAD) setFrame(createMountFrame(up));
     if (!hasSpeed) return;
-    convertToMountFrame(restingMean.force, restingMean.force, frame);
-    convertToMountFrame(restingMean.rate, restingMean.rate, frame);
-    inertialFilter.addRest(restingMean);
+    restingDeviceRate = restingMean.rate;
+    inertialFilter.setRestingRate(getMountVector(restingMean.rate, frame));
+    inertialFilter.setRestingForce(getMountVector(restingMean.force, frame));
   }
 
   function addBlock(block: MotionBlock) {
@@ -109,6 +129,7 @@ export function createMotionEstimator(): MotionEstimator {
 
   function resumeAfterPause(sample: Vector, pauseS: number) {
     blendVector(smoothedDeviceForce, sample, 1);
+    sampleCount = 0;
     recentBlocks = [];
     inertialFilter.stop();
     fixAgeS = pauseS > 0 ? fixAgeS + pauseS : Infinity;
@@ -128,7 +149,7 @@ export function createMotionEstimator(): MotionEstimator {
   function updateEstimate(stepS: number, weight: number, hasRate: boolean) {
     let leanDeg: number;
     let accelerationMps2: number;
-    if (hasRate && fixAgeS < MAX_FIX_GAP_S) {
+    if (hasRate && fixAgeS < MAX_FIX_GAP_S && sampleCount > WARM_UP_SAMPLE_COUNT) {
       inertialFilter.addSample(stepS, force, rate, fixSpeedMps);
       const inertial = inertialFilter.estimate;
       leanDeg = estimate.leanDeg + (inertial.leanRad / RAD_PER_DEG - estimate.leanDeg) * weight;
@@ -144,6 +165,7 @@ export function createMotionEstimator(): MotionEstimator {
     }
     const accelerationG = accelerationMps2 / GRAVITY_MPS2;
     estimate.leanDeg = leanDeg;
+    estimate.leanNoiseDeg = LEAN_NOISE_DEG_PER_MPS2 * vibration.noiseMps2;
     estimate.longitudinalG += (accelerationG - estimate.longitudinalG) * weight;
     estimate.heldG = holdAcceleration(stepS, estimate.isSettled ? accelerationG : 0);
   }
@@ -151,7 +173,9 @@ export function createMotionEstimator(): MotionEstimator {
   function processSample(stepS: number, sample: Vector, currentFrame: MountFrame) {
     const hasRate = Math.abs(sampleTimeS - gyroscopeTimeS) < MAX_SAMPLE_GAP_S;
     const sampleRate = hasRate ? deviceRate : noRate;
-    const weight = getLowPassWeight(stepS, SMOOTHING_TIME_CONSTANT_S);
+    sampleCount += 1;
+    // After a pause, the filters start as plain means and forget the earlier values.
+    const weight = Math.max(getLowPassWeight(stepS, SMOOTHING_TIME_CONSTANT_S), 1 / sampleCount);
     vibrationMeter.addSample(stepS, sample, sampleRate);
     convertToMountFrame(force, sample, currentFrame);
     convertToMountFrame(rate, sampleRate, currentFrame);

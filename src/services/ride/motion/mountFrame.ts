@@ -48,6 +48,12 @@ export function convertToMountFrame(target: Vector, source: Vector, frame: Mount
   );
 }
 
+export function getMountVector(source: Vector, frame: MountFrame): Vector {
+  const target = createVector();
+  convertToMountFrame(target, source, frame);
+  return target;
+}
+
 export function createCalibration(gravity: Vector, mount: Mount): Calibration {
   return {
     rollOffsetDeg: Math.atan2(gravity.y, gravity.x) / RAD_PER_DEG,

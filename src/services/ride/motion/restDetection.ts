@@ -8,6 +8,7 @@ import {
   getSquaredDistance,
   type Vector,
 } from './vector';
+import type { Vibration } from './vibrationMeter';
 
 const BLOCK_DURATION_S = 0.5;
 const MAX_FORCE_DEVIATION_MPS2 = 0.35;
@@ -22,9 +23,6 @@ export type MeanMotion = { force: Vector; rate: Vector };
 
 /** The mean of half a second of samples, with the standard error that vibration causes. */
 export type MotionBlock = MeanMotion & { forceError: number; rateError: number };
-
-/** Mean squared deviation of a sample, summed over the three axes. */
-export type Vibration = { forceVariance: number; rateVariance: number };
 
 export type BlockAverager = {
   /** Returns the block that this sample completes, if any. */

@@ -1,8 +1,16 @@
 import { getLowPassWeight } from './lowPass';
-import type { Vibration } from './restDetection';
 import { blendVector, createVector, getSquaredDistance, type Vector } from './vector';
 
 const TIME_CONSTANT_S = 1;
+const REFERENCE_STEP_S = 0.02;
+
+export type Vibration = {
+  /** The mean squared deviation of a sample, summed over the three axes. */
+  forceVariance: number;
+  rateVariance: number;
+  /** The deviation on one axis that is equally disturbing at 50 Hz. */
+  noiseMps2: number;
+};
 
 export type VibrationMeter = {
   vibration: Readonly<Vibration>;
@@ -11,7 +19,7 @@ export type VibrationMeter = {
 
 /** Measures noise by the difference of successive samples, to which riding contributes little. */
 export function createVibrationMeter(): VibrationMeter {
-  const vibration = { forceVariance: 0, rateVariance: 0 };
+  const vibration = { forceVariance: 0, rateVariance: 0, noiseMps2: 0 };
   const previousForce = createVector();
   const previousRate = createVector();
   let sampleCount = 0;
@@ -25,6 +33,7 @@ export function createVibrationMeter(): VibrationMeter {
         const rateVariance = getSquaredDistance(rate, previousRate) / 2;
         vibration.forceVariance += (forceVariance - vibration.forceVariance) * weight;
         vibration.rateVariance += (rateVariance - vibration.rateVariance) * weight;
+        vibration.noiseMps2 = Math.sqrt(((vibration.forceVariance / 3) * stepS) / REFERENCE_STEP_S);
       }
       sampleCount += 1;
       blendVector(previousForce, force, 1);
