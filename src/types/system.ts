@@ -69,7 +69,9 @@ export type InstalledApp = {
 };
 
 export type LauncherService = {
-  /** Launchable apps other than this one, in no particular order. */
+  /** This app's package. */
+  readonly packageName: string;
+  /** Launchable apps, this one included, in no particular order. */
   listApps(): Promise<InstalledApp[]>;
   launchApp(id: string): Promise<void>;
   onAppsChange: Subscribe;

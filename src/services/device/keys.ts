@@ -1,0 +1,26 @@
+import type { KeyService } from '@/types/system';
+
+import { logRejection, toUnsubscribe } from './nativeSupport';
+import type { KeysModule } from '../../../modules/launcher';
+
+/** `KeyEvent.ACTION_*` */
+const KEY_ACTION = { down: 0, up: 1 };
+const KEYCODE_MEDIA_PLAY_PAUSE = 85;
+
+export function createKeyService(nativeKeys: KeysModule): KeyService {
+  return {
+    onKey: (listener) =>
+      toUnsubscribe(
+        nativeKeys.addListener('onKey', ({ keyCode, action, repeatCount }) => {
+          const isPressed = action === KEY_ACTION.down && repeatCount === 0;
+          if (isPressed || action === KEY_ACTION.up) listener({ keyCode, isPressed });
+        }),
+      ),
+    setCapturedKeyCodes(keyCodes) {
+      nativeKeys.setCapturedKeyCodes(keyCodes);
+      // An active media session takes the headset's buttons away from other apps.
+      const capturesMediaKeys = keyCodes.includes(KEYCODE_MEDIA_PLAY_PAUSE);
+      logRejection('setMediaSessionActive', nativeKeys.setMediaSessionActive(capturesMediaKeys));
+    },
+  };
+}
