@@ -35,14 +35,7 @@ private class Bridge(
         try {
             when (val method = request.getString("method")) {
                 "connect" -> {
-                    transport.connect(
-                        request.getString("address"),
-                        request.getInt("port"),
-                        request.getCredential(),
-                        request.getInt("timeoutMs"),
-                    ) {
-                        if (it == null) sendResult(id, Unit) else sendError(id, it)
-                    }
+                    request.startConnecting { if (it == null) sendResult(id, Unit) else sendError(id, it) }
                 }
 
                 "close" -> {
@@ -57,6 +50,9 @@ private class Bridge(
             sendError(id, error)
         }
     }
+
+    private fun Request.startConnecting(onResult: (TransportException?) -> Unit) =
+        transport.connect(getString("address"), getInt("port"), getCredential(), getInt("timeoutMs"), onResult)
 
     private fun Request.callMethod(method: String): Any? =
         when (method) {
@@ -178,5 +174,5 @@ private class Bridge(
 
     private fun sendResponse(response: Map<String, Any?>) = outputExecutor.execute { println(encodeJson(response)) }
 
-    private fun printEvents() = generateSequence(events::poll).forEach { println(encodeJson(mapOf("event" to it.toMap()))) }
+    private fun printEvents() = events.takeAll().forEach { println(encodeJson(mapOf("event" to it.toMap()))) }
 }
