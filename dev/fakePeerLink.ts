@@ -75,7 +75,8 @@ function createDefaultScript(): LinkScript {
   return {
     sendsPairRequest: true,
     completesBond: true,
-    failsAdvertising: false,
+    advertisingFailure: null,
+    bondFailure: null,
     bssidStatus: 'derived',
     stageDurationsMs: {
       group: 100,

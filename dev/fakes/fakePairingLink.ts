@@ -1,5 +1,7 @@
 import { createTimer } from '@/services/connection/timer';
+import { ConnectionError } from '@/services/wireless/connectionError';
 import type { Clock } from '@/types/clock';
+import type { ConnectionErrorCode } from '@/types/connection';
 import type { BssidStatus, PairingEvent, PairingLink, PairRequest } from '@/types/pairing';
 import { createEmitter } from '@/utils/createEmitter';
 
@@ -18,7 +20,10 @@ export type PairingScript = {
   sendsPairRequest: boolean;
   /** Whether the bond completes by itself 1 s after `requestBond`. */
   completesBond: boolean;
-  failsAdvertising: boolean;
+  /** When set, `startAdvertising` rejects with this code. */
+  advertisingFailure: ConnectionErrorCode | null;
+  /** When set, `requestBond` rejects with this code. */
+  bondFailure: ConnectionErrorCode | null;
   bssidStatus: BssidStatus;
 };
 
@@ -72,7 +77,7 @@ export function createFakePairingLink({
 
   return {
     async startAdvertising() {
-      if (script.failsAdvertising) throw new Error('Simulated advertising failure.');
+      if (script.advertisingFailure) throw new ConnectionError(script.advertisingFailure);
       setAdvertising(true);
       timer.start(PAIR_REQUEST_DELAY_MS, () => {
         if (script.sendsPairRequest) sendPairRequest();
@@ -101,6 +106,7 @@ export function createFakePairingLink({
       pendingRequest = null;
     },
     async requestBond() {
+      if (script.bondFailure) throw new ConnectionError(script.bondFailure);
       if (script.completesBond) timer.start(BOND_DELAY_MS, completeBond);
     },
     skipBond: () => finishPairing(null),

@@ -6,11 +6,9 @@ export type StreamPair = {
   phone: ByteStream;
   /** Fails the link: both ends receive `onClose`. */
   drop(): void;
-  /** Whether the head unit still holds its end. */
-  isOpen(): boolean;
 };
 
-/** One end. Input is delivered in a later microtask, and held until the first `onData`. */
+/** One end. Input is delivered in a later microtask, and held until the first subscription. */
 function createStreamEnd(remoteAddress: string, sendToPeer: (input: Uint8Array | 'close') => void) {
   const data = createEmitter<Uint8Array>();
   const closure = createEmitter();
@@ -19,7 +17,7 @@ function createStreamEnd(remoteAddress: string, sendToPeer: (input: Uint8Array |
   let isOpen = true;
 
   function deliverInputs() {
-    while (isOpen && (hasSubscriber || inputs[0] === 'close')) {
+    while (isOpen && hasSubscriber) {
       const input = inputs.shift();
       if (!input) return;
       if (input !== 'close') data.emit(input);
@@ -28,6 +26,11 @@ function createStreamEnd(remoteAddress: string, sendToPeer: (input: Uint8Array |
         closure.emit();
       }
     }
+  }
+
+  function releaseInputs() {
+    hasSubscriber = true;
+    void Promise.resolve().then(deliverInputs);
   }
 
   const stream: ByteStream = {
@@ -40,11 +43,13 @@ function createStreamEnd(remoteAddress: string, sendToPeer: (input: Uint8Array |
       isOpen = false;
     },
     onData(listener) {
-      hasSubscriber = true;
-      void Promise.resolve().then(deliverInputs);
+      releaseInputs();
       return data.subscribe(listener);
     },
-    onClose: closure.subscribe,
+    onClose(listener) {
+      releaseInputs();
+      return closure.subscribe(listener);
+    },
   };
 
   function receive(input: Uint8Array | 'close') {
@@ -52,7 +57,7 @@ function createStreamEnd(remoteAddress: string, sendToPeer: (input: Uint8Array |
     void Promise.resolve().then(deliverInputs);
   }
 
-  return { stream, receive, isOpen: () => isOpen };
+  return { stream, receive };
 }
 
 /** `onEnd` is called once, when either end closes or the link is dropped. */
@@ -78,6 +83,5 @@ export function createStreamPair(phoneAddress: string, onEnd?: () => void): Stre
       forwardInput('headUnit', 'close');
       forwardInput('phone', 'close');
     },
-    isOpen: ends.headUnit.isOpen,
   };
 }

@@ -8,7 +8,7 @@ export type ByteStream = {
   write(bytes: Uint8Array): void;
   /** Sends the queued bytes, then closes. Idempotent. Does not emit `onClose`. */
   close(): void;
-  /** Bytes that arrive before the first subscription are held for it, as is a close after them. */
+  /** Both events are held until the microtask after the first subscription to either. */
   onData: Subscribe<Uint8Array>;
   /** The peer closed the stream, or an I/O error occurred. */
   onClose: Subscribe;

@@ -153,6 +153,7 @@ export function startAttempt(
     const code = await step.waitFor(holdWakeLink(link, wakeLinkScope));
     wakeLinkScope.close();
     wakeLinkScope = undefined;
+    if (code === 'phoneNotResponding') dependencies.records.refreshRecords();
     return code;
   }
 

@@ -20,6 +20,8 @@ export type BluetoothRecords = {
   setPublished(shouldPublish: boolean): void;
   /** Resolves with whether the projection record is published, retrying an earlier failure. */
   ensurePublished(): Promise<boolean>;
+  /** Reopens the listeners if they are published. A listener can die without a close event. */
+  refreshRecords(): void;
 };
 
 type Dependencies = {
@@ -79,6 +81,9 @@ export function createBluetoothRecords(dependencies: Dependencies): BluetoothRec
     async ensurePublished() {
       if (await publication?.isPublished) return true;
       return publication !== null && republish();
+    },
+    refreshRecords() {
+      if (publication) void republish();
     },
   };
 }

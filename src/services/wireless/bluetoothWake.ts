@@ -56,7 +56,5 @@ export function holdWakeLink({ stream, profile }: WakeLink, scope: Scope) {
     scope.addCleanup(stream.onClose(() => resolve('handsFreeDropped')));
     scope.startTimeout(PROJECTION_SOCKET_TIMEOUT_MS, () => resolve('phoneNotResponding'));
     if (profile === 'handsFree') runHandsFreeExchange(stream, scope);
-    // Subscribing releases a close that the stream was holding.
-    else scope.addCleanup(stream.onData(() => undefined));
   });
 }
