@@ -10,6 +10,7 @@ import {
   renameSync,
   rmSync,
   statSync,
+  utimesSync,
 } from 'node:fs';
 import path from 'node:path';
 
@@ -24,7 +25,7 @@ const COMPILER_OPTIONS = ['-Werror', '-Xjdk-release=1.8'];
 const STALE_OUTPUT_AGE_MS = 10 * 60_000;
 
 /** Lists the Kotlin files under a project directory that compile without the Android SDK. */
-export function listJvmSources(relativeDirectory: string) {
+function listJvmSources(relativeDirectory: string) {
   const directory = path.join(PROJECT_DIRECTORY, relativeDirectory);
   if (!existsSync(directory)) return [];
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })
@@ -34,7 +35,7 @@ export function listJvmSources(relativeDirectory: string) {
     .filter((file) => !PLATFORM_IMPORT.test(readFileSync(file, 'utf8')));
 }
 
-/** Spares recent outputs, which a concurrent process may still be running or writing. */
+/** Keeps recently used outputs, which a concurrent process may still be running or writing. */
 function removeStaleOutputs(targetDirectory: string) {
   for (const name of readdirSync(targetDirectory)) {
     const output = path.join(targetDirectory, name);
@@ -47,7 +48,7 @@ function removeStaleOutputs(targetDirectory: string) {
  * Compiles `sources` and returns the classpath that runs them. The output directory is named after
  * a hash of the inputs, so an unchanged target is not compiled again.
  */
-export function buildKotlin(target: string, sources: string[], dependencies: string[] = []) {
+function buildKotlin(target: string, sources: string[], dependencies: string[] = []) {
   const compiler = findKotlinCompiler();
   const classpath = [...new Set([findKotlinLibrary('kotlin-stdlib.jar'), ...dependencies])];
   const hash = createHash('sha256');
@@ -69,6 +70,7 @@ export function buildKotlin(target: string, sources: string[], dependencies: str
       rmSync(temporaryDirectory, { recursive: true, force: true });
     }
   }
+  utimesSync(outputDirectory, new Date(), new Date());
   return [outputDirectory, ...classpath];
 }
 
@@ -88,4 +90,12 @@ export function buildModuleTests(moduleName: string) {
 
 export function buildBridge() {
   return buildKotlin('bridge', listJvmSources('dev/bridge/kotlin'), buildModule('projection'));
+}
+
+export function buildTransportBenchmark() {
+  const sources = [
+    ...listJvmSources('dev/benchmarks/transport'),
+    ...listJvmSources('modules/projection/android/src/test/java/org/binnacle/projection/support'),
+  ];
+  return buildKotlin('transport-benchmark', sources, buildModule('projection'));
 }

@@ -1,7 +1,8 @@
-import { existsSync, realpathSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import path from 'node:path';
 
-export class MissingToolError extends Error {
+class MissingToolError extends Error {
   constructor(tool: string, remedy: string) {
     super(`Missing tool: ${tool}. ${remedy}`);
   }
@@ -37,6 +38,11 @@ export function findKotlinCompiler() {
   );
 }
 
+export function findChromium() {
+  const remedy = 'Install Chromium and add it to PATH, or set CHROMIUM_PATH.';
+  return process.env.CHROMIUM_PATH ?? findExecutable('chromium', remedy);
+}
+
 export function findOnPath(name: 'ffmpeg' | 'openssl') {
   return findExecutable(name, `Install ${name} and add it to PATH.`);
 }
@@ -62,6 +68,20 @@ export function findJUnitJars() {
     );
   }
   return jars;
+}
+
+/** Runs a command on this process's terminal and returns whether it succeeded. */
+export function runCommand(executable: string, commandArguments: string[]) {
+  return spawnSync(executable, commandArguments, { stdio: 'inherit' }).status === 0;
+}
+
+/** Runs the `*.test.ts` files of `directory` one at a time, because they depend on real time. */
+export function runNodeTests(directory: string) {
+  const testFiles = readdirSync(directory)
+    .filter((file) => file.endsWith('.test.ts'))
+    .map((file) => path.join(directory, file));
+  const options = ['--import', 'tsx', '--test', '--test-concurrency=1', '--test-reporter=spec'];
+  return runCommand(process.execPath, [...options, ...testFiles]);
 }
 
 /** Runs a command-line entry point, and prints a missing tool without a stack trace. */
