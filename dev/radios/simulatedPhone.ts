@@ -29,6 +29,7 @@ import type { ByteStream } from '@/types/radios';
 
 import { FAKE_PHONE } from '../fakes/fakePairingLink';
 import type { MemoryTransport } from '../fakes/memoryTransport';
+
 import { runAudioGateway } from './phoneGateway';
 import type { SimulatedRadios } from './simulatedRadios';
 

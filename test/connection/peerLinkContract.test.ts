@@ -1,6 +1,6 @@
-import { JoinStatus } from '@/services/projection/proto';
 import { encodeMessage } from '@/services/pairing/messageCodec';
 import { SETUP_PORT } from '@/services/pairing/setupProtocol';
+import { JoinStatus } from '@/services/projection/proto';
 import type { PairRequest } from '@/types/pairing';
 import type { AttemptOptions, PeerLink } from '@/types/peerLink';
 
