@@ -99,11 +99,11 @@ test('field case 4: latency is normal within 5 s of video after a 2 s stall', as
     videoClip: { ...videoClip, packetCount: Infinity },
   });
   await startProjection();
+  const firstDelayedFrame = (await phone.call('getReport')).streams.video.ackedPacketCount;
 
   await phone.call('stallLink', 2000);
 
   // Counted in frames rather than elapsed time: those due during the stall, and 5 s more.
-  const firstDelayedFrame = (await phone.call('getReport')).streams.video.ackedPacketCount;
   const stallEndFrame = firstDelayedFrame + 2 * VIDEO_FRAME_RATE;
   const { streams } = await waitForReport(
     'the latency is below 300 ms',

@@ -1,3 +1,4 @@
+import { encodeMediaData } from './rawMessages';
 import { checkRule, decodeStrictly } from './strictDecoding';
 import type { ChannelContext, MediaClip, PhoneChannel, StreamRecord } from './types';
 
@@ -13,7 +14,6 @@ import {
 } from '@/services/projection/proto';
 import type { CancelTimeout } from '@/types/clock';
 
-export const MEDIA_TIMESTAMP_BYTE_COUNT = 8;
 const ACK_TIMEOUT_MS = 10_000;
 
 type UnackedPacket = { sessionId: number; dueAtMs: number; cancelAckTimeout: CancelTimeout };
@@ -24,13 +24,6 @@ export type MediaStream = PhoneChannel & {
   start(clip: MediaClip, formatIndex: number): void;
   stop(): void;
 };
-
-function encodeMediaData(timestampMs: number, data: Uint8Array) {
-  const payload = new Uint8Array(MEDIA_TIMESTAMP_BYTE_COUNT + data.length);
-  new DataView(payload.buffer).setBigUint64(0, BigInt(Math.round(timestampMs * 1000)));
-  payload.set(data, MEDIA_TIMESTAMP_BYTE_COUNT);
-  return payload;
-}
 
 /**
  * Sends a clip to one sink on schedule and within the acknowledgement window. Packets that fell
@@ -53,7 +46,7 @@ export function createMediaStream(
     });
     unackedPackets.push({ sessionId: record.startCount, dueAtMs, cancelAckTimeout });
     record.sentPacketCount++;
-    sendRaw(MediaMessageId.MEDIA_DATA, encodeMediaData(dueAtMs, data));
+    sendRaw(MediaMessageId.MEDIA_DATA, encodeMediaData(BigInt(Math.round(dueAtMs * 1000)), data));
   }
 
   function sendDuePackets() {

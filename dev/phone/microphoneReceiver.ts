@@ -1,4 +1,4 @@
-import { MEDIA_TIMESTAMP_BYTE_COUNT } from './mediaStream';
+import { decodeMediaData } from './rawMessages';
 import { checkRule, decodeStrictly } from './strictDecoding';
 import type { ChannelContext, PhoneChannel } from './types';
 
@@ -21,7 +21,7 @@ export function createMicrophoneReceiver({ record, send }: ChannelContext): Phon
       },
       [MediaMessageId.MEDIA_DATA](payload) {
         checkRule(sessionId !== null, 'Microphone data precedes a successful MicrophoneResponse');
-        record.microphonePackets.push(payload.slice(MEDIA_TIMESTAMP_BYTE_COUNT));
+        record.microphonePackets.push(decodeMediaData(payload).data);
         send(MediaMessageId.MEDIA_ACK, MediaAckSchema, { sessionId, ackCount: 1 });
       },
     },

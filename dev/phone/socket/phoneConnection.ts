@@ -4,6 +4,7 @@ import { createRealTimeClock } from '../../fakes/realTimeClock';
 import { createGuardedClock } from '../guardedClock';
 import { CONTROL_CHANNEL_ID, type PhoneSession, startPhoneSession } from '../phoneSession';
 import { startPingMonitor } from '../pingMonitor';
+import { decodeVersionRequest, encodeVersionResponse } from '../rawMessages';
 import { checkRule, decodeStrictly } from '../strictDecoding';
 import type { MediaClip, PhoneBehavior } from '../types';
 
@@ -58,14 +59,10 @@ export function startPhoneConnection(socket: Socket, dependencies: Dependencies)
   }
 
   function answerVersionRequest(payload: Uint8Array) {
-    const major = Buffer.from(payload).readUInt16BE();
-    checkRule(payload.length === 4 && major === PHONE_VERSION.major, 'Invalid VersionRequest');
-    hasAcceptedVersion = !options.refusesVersion;
-
-    const response = Buffer.alloc(6);
-    response.writeUInt16BE(PHONE_VERSION.major, 0);
-    response.writeUInt16BE(PHONE_VERSION.minor, 2);
-    response.writeInt16BE(hasAcceptedVersion ? Status.SUCCESS : Status.INCOMPATIBLE_VERSION, 4);
+    const { major } = decodeVersionRequest(payload);
+    hasAcceptedVersion = major === PHONE_VERSION.major && !options.refusesVersion;
+    const status = hasAcceptedVersion ? Status.SUCCESS : Status.INCOMPATIBLE_VERSION;
+    const response = encodeVersionResponse({ ...PHONE_VERSION, status });
     sendControl(ControlMessageId.VERSION_RESPONSE, response, false);
   }
 

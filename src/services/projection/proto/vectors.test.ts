@@ -17,7 +17,7 @@ const MESSAGE_ID_ENUMS: Record<string, object | undefined> = {
   bootstrap: proto.BootstrapMessageId,
 };
 
-// Raw bodies have no schema. The transport handles them, and its tests cover their vectors.
+// Raw bodies have no schema, and dev/phone/rawMessages.test.ts covers them.
 const protobufVectors = vectors.filter(({ source }) => source !== 'raw');
 
 function getSchema(messageName: string): DescMessage {
