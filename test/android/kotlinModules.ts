@@ -11,7 +11,7 @@ export type ModuleContract = {
 export type KotlinModule = ModuleContract & { name: string; source: string };
 
 const FUNCTION_PATTERN =
-  /\b(Async)?Function(?:<[^(]*>)?\("(\w+)"\)(?: Coroutine)? \{(?:\s*((?:\w+: [\w<>?,. ]+\s*)+)->)?/g;
+  /\b(Async)?Function(?:<[^(]*>)?\(\s*"(\w+)",?\s*\)(?: Coroutine)? \{(?:\s*((?:\w+: [\w<>?,. ]+\s*)+)->)?/g;
 
 /** Expo appends a `Promise` parameter itself. */
 function countParameters(parameters = ''): number {

@@ -1,9 +1,10 @@
 import { startActivityAsync } from 'expo-intent-launcher';
 
-import { createBluetoothRadio } from './bluetoothRadio';
-import { createSockets } from './sockets';
 import type { BluetoothModule, SocketsModule } from '../../../modules/peer-radio';
 import { mockNativeModule } from '../../../test/android/mockNativeModule';
+
+import { createBluetoothRadio } from './bluetoothRadio';
+import { createSockets } from './sockets';
 
 jest.mock('expo-intent-launcher', () => ({
   ResultCode: { Canceled: 0 },

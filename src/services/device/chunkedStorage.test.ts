@@ -1,7 +1,8 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
+
+import { getFuzzRunCount } from '../../../test/fuzz';
 
 import { createChunkedStorage } from './chunkedStorage';
-import { getFuzzRunCount } from '../../../test/fuzz';
 
 const OLD_VALUE = 'o'.repeat(1200);
 const NEW_VALUE = 'n'.repeat(1700);

@@ -1,6 +1,7 @@
-import { createNativeClock } from './clock';
 import type { ClockModule } from '../../../modules/peer-radio';
 import { mockNativeModule } from '../../../test/android/mockNativeModule';
+
+import { createNativeClock } from './clock';
 
 function startTimeout(delayMs: number) {
   const native = mockNativeModule<ClockModule>('BinnacleClock');

@@ -1,10 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
-import { createWirelessPeerLink } from '@/services/wireless/createWirelessPeerLink';
-import type { Radios } from '@/types/radios';
-import type { DeviceServices } from '@/types/services';
+import {
+  nativeHealth,
+  nativeKeys,
+  nativeLauncher,
+  nativeSystemBars,
+} from '../../../modules/launcher';
+import {
+  nativeBluetooth,
+  nativeClock,
+  nativeDeviceState,
+  nativeSessionService,
+  nativeSockets,
+  nativeWifiDirect,
+} from '../../../modules/peer-radio';
 
+import { ProjectionSurface } from './ProjectionSurface';
 import { createBluetoothRadio } from './bluetoothRadio';
 import { readBuildInfo } from './buildInfo';
 import { createChime } from './chime';
@@ -22,26 +34,15 @@ import { createLocationService } from './location';
 import { createMotionService } from './motion';
 import { createNotificationService } from './notifications';
 import { createHeadUnitPermissions } from './permissions';
-import { ProjectionSurface } from './ProjectionSurface';
 import { createProjectionTransport } from './projectionTransport';
 import { createRandomService } from './random';
 import { createSockets } from './sockets';
 import { openSettings, openUrl } from './systemSettings';
 import { createWifiDirectRadio } from './wifiDirectRadio';
-import {
-  nativeHealth,
-  nativeKeys,
-  nativeLauncher,
-  nativeSystemBars,
-} from '../../../modules/launcher';
-import {
-  nativeBluetooth,
-  nativeClock,
-  nativeDeviceState,
-  nativeSessionService,
-  nativeSockets,
-  nativeWifiDirect,
-} from '../../../modules/peer-radio';
+
+import { createWirelessPeerLink } from '@/services/wireless/createWirelessPeerLink';
+import type { Radios } from '@/types/radios';
+import type { DeviceServices } from '@/types/services';
 
 function createRadios(): Radios {
   const sockets = createSockets(nativeSockets);

@@ -1,10 +1,11 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Dimensions } from 'react-native';
 
-import { createDisplayService } from './display';
 import type { SystemBarsModule } from '../../../modules/launcher';
 import { mockLifecycle } from '../../../test/android/mockLifecycle';
 import { mockNativeModule } from '../../../test/android/mockNativeModule';
+
+import { createDisplayService } from './display';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),

@@ -1,6 +1,7 @@
-import { createHealthService } from './health';
 import type { HealthModule, HealthReading } from '../../../modules/launcher';
 import { mockNativeModule } from '../../../test/android/mockNativeModule';
+
+import { createHealthService } from './health';
 
 const READING = {
   thermalStatus: 0,

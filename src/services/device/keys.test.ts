@@ -1,6 +1,7 @@
-import { createKeyService } from './keys';
 import type { KeysModule } from '../../../modules/launcher';
 import { mockNativeModule } from '../../../test/android/mockNativeModule';
+
+import { createKeyService } from './keys';
 
 it('field case 15: reports one press and one release for a held key', () => {
   const native = mockNativeModule<KeysModule>('BinnacleKeys');

@@ -1,7 +1,8 @@
-import type { KeyService } from '@/types/system';
+import type { KeysModule } from '../../../modules/launcher';
 
 import { logRejection, toUnsubscribe } from './nativeSupport';
-import type { KeysModule } from '../../../modules/launcher';
+
+import type { KeyService } from '@/types/system';
 
 /** `KeyEvent.ACTION_*` */
 const KEY_ACTION = { down: 0, up: 1 };

@@ -1,11 +1,12 @@
 import { PixelRatio } from 'react-native';
 
-import type { LauncherService } from '@/types/system';
+import type { LauncherModule } from '../../../modules/launcher';
 
 import { getPackageName } from './buildInfo';
 import { toUnsubscribe } from './nativeSupport';
 import { openSettings } from './systemSettings';
-import type { LauncherModule } from '../../../modules/launcher';
+
+import type { LauncherService } from '@/types/system';
 
 const ICON_SIZE_DP = 72;
 

@@ -1,8 +1,9 @@
 import { AppState } from 'react-native';
 
-import { createLifecycleService } from './lifecycle';
 import type { DeviceStateModule } from '../../../modules/peer-radio';
 import { mockNativeModule } from '../../../test/android/mockNativeModule';
+
+import { createLifecycleService } from './lifecycle';
 
 const STATE = { isWifiOn: true, isBluetoothOn: true, isLocationOn: true, isScreenOn: true };
 

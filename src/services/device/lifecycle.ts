@@ -1,11 +1,12 @@
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
-import type { LifecycleService } from '@/types/system';
+import type { DeviceStateModule } from '../../../modules/peer-radio';
 
 import { observeDeviceFlag } from './deviceState';
 import { toUnsubscribe } from './nativeSupport';
-import type { DeviceStateModule } from '../../../modules/peer-radio';
+
+import type { LifecycleService } from '@/types/system';
 
 export function createLifecycleService(nativeDeviceState: DeviceStateModule): LifecycleService {
   const screen = observeDeviceFlag(nativeDeviceState, 'isScreenOn');

@@ -1,7 +1,8 @@
 import * as Location from 'expo-location';
 
-import { createLocationService } from './location';
 import { flushPromises } from '../../../test/android/mockNativeModule';
+
+import { createLocationService } from './location';
 
 jest.mock('expo-location', () => ({
   Accuracy: { BestForNavigation: 6 },

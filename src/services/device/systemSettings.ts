@@ -1,9 +1,9 @@
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Linking from 'expo-linking';
 
-import type { SystemSettingsPage } from '@/types/system';
-
 import { getPackageName } from './buildInfo';
+
+import type { SystemSettingsPage } from '@/types/system';
 
 const ACTIONS: Record<SystemSettingsPage | 'home', ActivityAction> = {
   wifi: ActivityAction.WIFI_SETTINGS,

@@ -1,6 +1,7 @@
-import { createWifiDirectRadio } from './wifiDirectRadio';
 import type { WifiDirectModule } from '../../../modules/peer-radio';
 import { mockNativeModule } from '../../../test/android/mockNativeModule';
+
+import { createWifiDirectRadio } from './wifiDirectRadio';
 
 const CREDENTIALS = { ssid: 'DIRECT-ab-Binnacle', passphrase: 'passphrase' };
 

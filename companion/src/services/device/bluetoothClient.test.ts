@@ -1,6 +1,7 @@
-import { createBluetoothClient } from './bluetoothClient';
 import type { BluetoothModule } from '../../../../modules/peer-radio';
 import { mockNativeModule } from '../../../../test/android/mockNativeModule';
+
+import { createBluetoothClient } from './bluetoothClient';
 
 const HEAD_UNIT = { address: 'AA:BB:CC:DD:EE:FF', name: 'Galaxy Tab' };
 const BOND_STATE = { none: 10, bonding: 11, bonded: 12 };

@@ -1,3 +1,16 @@
+import {
+  nativeBluetooth,
+  nativeClock,
+  nativeDeviceState,
+  nativeSockets,
+  nativeWifiDirect,
+  nativeWifiScan,
+} from '../../../../modules/peer-radio';
+import type { CompanionServices, PhoneService } from '../../types/services';
+
+import { createBluetoothClient } from './bluetoothClient';
+import { createWifiClient } from './wifiClient';
+
 import { readBuildInfo } from '@/services/device/buildInfo';
 import { createNativeClock } from '@/services/device/clock';
 import { createLifecycleService } from '@/services/device/lifecycle';
@@ -11,18 +24,6 @@ import {
 import { createSockets } from '@/services/device/sockets';
 import { openSettings, openUrl } from '@/services/device/systemSettings';
 import { createWindowService } from '@/services/device/window';
-
-import { createBluetoothClient } from './bluetoothClient';
-import { createWifiClient } from './wifiClient';
-import {
-  nativeBluetooth,
-  nativeClock,
-  nativeDeviceState,
-  nativeSockets,
-  nativeWifiDirect,
-  nativeWifiScan,
-} from '../../../../modules/peer-radio';
-import type { CompanionServices, PhoneService } from '../../types/services';
 
 /** companion/app.json lists the same package under `<queries>`. */
 const ANDROID_AUTO_PACKAGE = 'com.google.android.projection.gearhead';

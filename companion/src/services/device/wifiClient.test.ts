@@ -1,7 +1,8 @@
-import { createWifiClient } from './wifiClient';
 import { createSimulatedClock } from '../../../../dev/fakes/simulatedClock';
 import type { WifiDirectModule, WifiScanModule } from '../../../../modules/peer-radio';
 import { flushPromises, mockNativeModule } from '../../../../test/android/mockNativeModule';
+
+import { createWifiClient } from './wifiClient';
 
 const DEVICE_ADDRESS = 'aa:bb:cc:dd:ee:ff';
 const NETWORKS = [{ ssid: 'DIRECT-ab-Binnacle', bssid: 'aa:bb:cc:dd:ee:01', ageMs: 40 }];
