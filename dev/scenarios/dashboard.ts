@@ -1,15 +1,18 @@
 import type { DashboardTabParamList } from '@/navigation/types';
+import { MPS_PER_KMH } from '@/services/ride/rideConstants';
 import type { RideReadings } from '@/types/ride';
 
 import type { FakeDevice } from '../fakes/fakeDevice';
 import type { RideCommand } from '../ride/simulatedVehicle';
 
-import { seedFinishedTrips, seedTripInProgress } from './rideSetup';
+import { disconnectAccelerometer, seedFinishedTrips, seedTripInProgress } from './rideSetup';
 import type { Route, Scenario, ScenarioContext } from './scenario';
 
 const IMPERIAL_UNITS = { speedUnit: 'mph', altUnit: 'ft' } as const;
 const TROMSO = { latitudeDeg: 69.65, longitudeDeg: 18.96 };
 const SEVERE_THERMAL_STATUS = 3;
+/** The share of the target speed at which a scenario counts as ready. */
+const MIN_RIDING_SPEED_RATIO = 0.6;
 const CALIBRATION_ROUTE: Route = { name: 'Calibration' };
 const TRIPS_ROUTE: Route = { name: 'Trips' };
 
@@ -29,16 +32,18 @@ const waitForMovement = waitForReadings(({ speedMps }) => (speedMps ?? 0) > 3);
 function createRidingScenario(
   name: string,
   tab: keyof DashboardTabParamList,
-  command: Partial<RideCommand> = {},
+  { speedKmh = 87, ...command }: Partial<RideCommand> = {},
 ): Scenario {
   return {
     name,
     route: getTabRoute(tab),
     async prepare(device) {
       await seedTripInProgress(device);
-      device.ride.setRide({ speedKmh: 87, ...command });
+      device.ride.setRide({ speedKmh, ...command });
     },
-    run: waitForReadings(({ speedMps }) => (speedMps ?? 0) > 12),
+    run: waitForReadings(
+      ({ speedMps }) => (speedMps ?? 0) > MIN_RIDING_SPEED_RATIO * speedKmh * MPS_PER_KMH,
+    ),
   };
 }
 
@@ -54,6 +59,7 @@ function moveToTromso({ ride }: FakeDevice) {
 
 const instrumentScenarios: Scenario[] = [
   createRidingScenario('dashboard-speed', 'Speed'),
+  createRidingScenario('dashboard-speed-fast', 'Speed', { speedKmh: 168 }),
   createRidingScenario('dashboard-lean', 'Lean', { leanDeg: 28 }),
   createRidingScenario('dashboard-lean-left', 'Lean', { leanDeg: -22 }),
   createRidingScenario('dashboard-g-force', 'GForce'),
@@ -166,6 +172,11 @@ const sunsetScenarios: Scenario[] = [
   },
 ];
 
+function rockVehicle(device: FakeDevice, leanDeg: number) {
+  device.ride.setRide({ leanDeg, leanKind: 'tilt' });
+  device.clock.startTimeout(1000, () => rockVehicle(device, -leanDeg));
+}
+
 const ON_MOTORCYCLE = {
   route: CALIBRATION_ROUTE,
   settings: { audioOutputPrompted: true },
@@ -177,7 +188,20 @@ const calibrationScenarios: Scenario[] = [
   { name: 'calibration-motorcycle', ...ON_MOTORCYCLE },
   { name: 'calibration-audio-prompt', route: CALIBRATION_ROUTE, prepare: seedFinishedTrips },
   { name: 'calibration-measuring', ...ON_MOTORCYCLE, press: ['calibrate'] },
-  { name: 'calibration-done', ...ON_MOTORCYCLE, press: ['calibrate', 'calibration-done'] },
+  // The click on the result's card does nothing; it makes the scenario wait for that result.
+  { name: 'calibration-done', ...ON_MOTORCYCLE, press: ['calibrate', 'calibration-calibrated'] },
+  {
+    name: 'calibration-device-moved',
+    ...ON_MOTORCYCLE,
+    run: ({ device }) => rockVehicle(device, 15),
+    press: ['calibrate', 'calibration-deviceMoved'],
+  },
+  {
+    name: 'calibration-no-sensor',
+    route: CALIBRATION_ROUTE,
+    prepare: disconnectAccelerometer,
+    press: ['calibrate', 'calibration-noSensorData'],
+  },
   {
     name: 'calibration-moving',
     route: CALIBRATION_ROUTE,

@@ -4,14 +4,20 @@ import {
   tripHistoryRecord,
 } from '@/services/ride/rideRecords';
 import { createRecordStorage, type RecordStorage } from '@/services/storage/recordStorage';
+import type { MotionSample } from '@/types/sensors';
+import { createEmitter } from '@/utils/createEmitter';
 
 import type { FakeDevice } from '../fakes/fakeDevice';
 import { seedCalibration, seedRideHistory } from '../ride/seedRideHistory';
 
-async function seedStorage(device: FakeDevice, writeRecords: (storage: RecordStorage) => unknown) {
+async function seedStorage<Result>(
+  device: FakeDevice,
+  writeRecords: (storage: RecordStorage) => Result,
+) {
   const storage = createRecordStorage(device.keyValueStorage, device.clock);
-  await writeRecords(storage);
+  const result = await writeRecords(storage);
   await storage.flushWrites();
+  return result;
 }
 
 export function seedCalibratedMotorcycle(device: FakeDevice) {
@@ -24,10 +30,10 @@ export async function seedFinishedTrips(device: FakeDevice) {
   await seedStorage(device, (storage) => seedRideHistory(storage, device.clock.getEpochMs()));
 }
 
-/** Like `seedFinishedTrips`, but the newest trip is still in progress, at its last altitude. */
+/** Like `seedFinishedTrips`, but the newest trip is still in progress. Returns its ID. */
 export async function seedTripInProgress(device: FakeDevice) {
   await seedFinishedTrips(device);
-  await seedStorage(device, async (storage) => {
+  return seedStorage(device, async (storage) => {
     const [trip, ...trips] = (await storage.readRecord(tripHistoryRecord))?.trips ?? [];
     if (!trip) throw new Error('seedTripInProgress requires seedRideHistory to store a trip.');
     const profile = await storage.readRecord(getTripProfileRecord(trip.id));
@@ -41,5 +47,11 @@ export async function seedTripInProgress(device: FakeDevice) {
       recentSamples: [],
     });
     device.ride.setPosition({ altitudeM: profile?.at(-1)?.[1] ?? 0 });
+    return trip.id;
   });
+}
+
+/** The accelerometer accepts a listener and never calls it. */
+export function disconnectAccelerometer(device: FakeDevice) {
+  device.motion = { ...device.motion, watchAccelerometer: createEmitter<MotionSample>().subscribe };
 }

@@ -9,7 +9,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import type { AltitudeSample } from '@/types/ride';
 
 import { Drawing, ScaleLabel } from './Drawing';
-import { getAxisTicks, reduceProfile } from './profileChart';
+import { getAxisTicks, selectChartSamples } from './profileChart';
 import { convertLength, ROAD_UNITS } from './units';
 import { useDrawingSize } from './useDrawingSize';
 import { useRideFormat } from './useRideFormat';
@@ -30,7 +30,7 @@ function ProfilePlot({ profile, isLive }: PlotProps) {
   const altitudeUnit = useSetting('altUnit');
   const distanceUnit = ROAD_UNITS[useSetting('speedUnit')].long;
 
-  const samples = reduceProfile(profile).map(({ distM, altM }) => ({
+  const samples = selectChartSamples(profile).map(({ distM, altM }) => ({
     distance: convertLength(distM, distanceUnit),
     altitude: convertLength(altM, altitudeUnit),
   }));

@@ -14,14 +14,15 @@ type Props = {
   title: string;
   message: string;
   action?: PillButtonProps;
+  testID?: string;
 };
 
 /** A state for half a screen. It fills its parent, and its button stays in view if the text scrolls. */
-export function NoticeCard({ icon, accent, title, message, action }: Props) {
+export function NoticeCard({ icon, accent, title, message, action, testID }: Props) {
   const styles = useStyles();
 
   return (
-    <Card style={styles.card}>
+    <Card testID={testID} style={styles.card}>
       <ScrollView aria-live="polite" contentContainerStyle={styles.content}>
         <View style={styles.header}>
           <IconBadge icon={icon} accent={accent} />

@@ -8,7 +8,7 @@ const STEP_FACTORS = [1, 2, 5];
  * Reduces `profile` to at most `MAX_CHART_POINT_COUNT` samples. It keeps both ends, and the lowest
  * and highest sample of each interval, so that no summit or valley is lost.
  */
-export function reduceProfile(profile: readonly AltitudeSample[]): readonly AltitudeSample[] {
+export function selectChartSamples(profile: readonly AltitudeSample[]): readonly AltitudeSample[] {
   if (profile.length <= MAX_CHART_POINT_COUNT) return profile;
 
   const intervalCount = (MAX_CHART_POINT_COUNT - 2) / 2;

@@ -94,7 +94,7 @@ export function CalibrationScreen({ navigation }: RootScreenProps<'Calibration'>
           onChange={selectMount}
           disabled={isDisabled}
         />
-        <NoticeCard {...notice} />
+        <NoticeCard {...notice} testID={`calibration-${phase}`} />
         {phase === 'calibrated' ? (
           <PillButton label={t('calibration.done')} icon="check" onPress={navigation.goBack} />
         ) : (

@@ -42,7 +42,7 @@ export function TripDetails({ trip }: Props) {
             testID="delete-trip"
             icon="trash-can-outline"
             accent="red"
-            label={t('trips.delete')}
+            label={t('trips.deleteTrip')}
             onPress={() => setIsConfirmingDelete(true)}
           />
         )}
