@@ -1,14 +1,14 @@
-import type { Clock } from '@/types/clock';
-import type { PairingService } from '@/types/pairing';
-
 import { createSetupFlow } from '../../companion/src/services/createSetupFlow';
-import { isBrowser, loadFonts, markPageReady, waitUntil } from '../browser/page';
+import { isBrowser, loadFonts, exposePreviewControls, waitUntil } from '../browser/page';
 import { createRealTimeClock } from '../fakes/realTimeClock';
 import { readScenarioOptions } from '../scenarios/scenarioOptions';
 
 import { createFakeCompanionDevice } from './fakeCompanionDevice';
 import { companionScenarios } from './scenarios';
 import { createSimulatedHeadUnit } from './simulatedHeadUnit';
+
+import type { Clock } from '@/types/clock';
+import type { PairingService } from '@/types/pairing';
 
 const USER_REACTION_MS = 2000;
 
@@ -43,7 +43,16 @@ export async function startPreview() {
 
   void waitUntil(() => !device.display.isSplashVisible).then(async () => {
     await scenario?.run?.({ flow, device, headUnit, waitUntil });
-    if (isBrowser) markPageReady(companionScenarios.map(({ name }) => name));
+    if (isBrowser) {
+      exposePreviewControls({
+        scenarioNames: companionScenarios.map(({ name }) => name),
+        setLanguage(code) {
+          device.locale.systemLocale = { ...device.locale.systemLocale, languageTags: [code] };
+          device.lifecycle.setForeground(true);
+        },
+        pauseClock: clock.pause,
+      });
+    }
   });
   return { services: device, flow, theme };
 }

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { phonesRecord } from '@/store/phoneStore';
-
 import { FAKE_PHONE } from '../../dev/fakes/fakePairingLink';
 import { getFuzzRunCount } from '../fuzz';
 
 import { createSetupHarness } from './createSetupHarness';
+
+import { phonesRecord } from '@/store/phoneStore';
 
 const WRONG_CODE = '000000';
 const SECOND_PHONE = {

@@ -2,10 +2,10 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
+import { useTheme } from '@/theme/ThemeProvider';
 import type { Accent } from '@/theme/colors';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 export type Illustration = { icon: IconName; accent: Accent; isBusy?: boolean };
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
+import { LinkIllustration, type Illustration } from './LinkIllustration';
+import { StepProgress } from './StepProgress';
+
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { PillButton, type PillButtonProps } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { createStylesHook } from '@/theme/createStylesHook';
-
-import { LinkIllustration, type Illustration } from './LinkIllustration';
-import { StepProgress } from './StepProgress';
 
 export type PageHeader = { stepNumber: number; onBack(): void };
 

@@ -10,9 +10,9 @@ import { DoneScreen } from './DoneScreen';
 import { FailureScreen } from './FailureScreen';
 import { ProgressScreen } from './ProgressScreen';
 import { RequirementScreen } from './RequirementScreen';
-import type { SetupScreenProps } from './screenProps';
 import { SearchScreen } from './SearchScreen';
 import { WelcomeScreen } from './WelcomeScreen';
+import type { SetupScreenProps } from './screenProps';
 
 const SCREENS: Record<Exclude<SetupStep, 'failed'>, ComponentType<SetupScreenProps>> = {
   welcome: WelcomeScreen,

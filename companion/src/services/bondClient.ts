@@ -1,9 +1,9 @@
-import type { Scope } from '@/services/connection/scope';
-import type { ClientChannel } from '@/services/pairing/messageChannel';
-
 import type { BluetoothClient } from '../types/services';
 
 import { runRepeatedly, runWithTimeout } from './scheduling';
+
+import type { Scope } from '@/services/connection/scope';
+import type { ClientChannel } from '@/services/pairing/messageChannel';
 
 const INQUIRY_INTERVAL_MS = 13_000;
 const SEARCH_TIMEOUT_MS = 60_000;

@@ -1,8 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createScope, type Scope } from '@/services/connection/scope';
-import { pairingCodeSchema, requestedNameSchema } from '@/services/pairing/setupProtocol';
-
 import type { CompanionServices } from '../types/services';
 import type { RequirementName, SetupFlow, SetupState } from '../types/setup';
 
@@ -13,6 +10,9 @@ import { normalizeCode } from './normalizeCode';
 import { BOND_REQUIREMENTS, createRequirementChecker, SEARCH_REQUIREMENTS } from './requirements';
 import { requestPairing, type Acceptance } from './setupClient';
 import { SetupError } from './setupError';
+
+import { createScope, type Scope } from '@/services/connection/scope';
+import { pairingCodeSchema, requestedNameSchema } from '@/services/pairing/setupProtocol';
 
 export const SLOW_SEARCH_DELAY_MS = 20_000;
 const FALLBACK_PHONE_NAME = 'Android';

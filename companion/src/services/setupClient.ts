@@ -1,3 +1,8 @@
+import type { SetupFailure } from '../types/setup';
+
+import type { GroupClient } from './groupClient';
+import { SetupError } from './setupError';
+
 import type { Scope } from '@/services/connection/scope';
 import type { ClientChannel } from '@/services/pairing/messageChannel';
 import {
@@ -6,11 +11,6 @@ import {
   type RejectionReason,
 } from '@/services/pairing/setupProtocol';
 import type { BssidStatus } from '@/types/pairing';
-
-import type { SetupFailure } from '../types/setup';
-
-import type { GroupClient } from './groupClient';
-import { SetupError } from './setupError';
 
 const REPLY_TIMEOUT_MS = 10_000;
 export const DECISION_TIMEOUT_MS = 120_000;

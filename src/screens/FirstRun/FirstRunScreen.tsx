@@ -2,6 +2,9 @@ import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { GrantRow } from './GrantRow';
+import { listPermissionItems, type PermissionItem } from './permissionItems';
+
 import { AppText } from '@/components/AppText';
 import { IconBadge } from '@/components/IconBadge';
 import { PillButton } from '@/components/PillButton';
@@ -11,11 +14,8 @@ import { useServices } from '@/hooks/useServices';
 import { useSystemActions } from '@/hooks/useSystemActions';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { openMainScreen } from '@/navigation/navigationRef';
-import { createStylesHook } from '@/theme/createStylesHook';
 import { useTheme } from '@/theme/ThemeProvider';
-
-import { GrantRow } from './GrantRow';
-import { listPermissionItems, type PermissionItem } from './permissionItems';
+import { createStylesHook } from '@/theme/createStylesHook';
 
 export function FirstRunScreen() {
   const { device, permissionStore, settingsStore } = useServices();
@@ -88,7 +88,7 @@ export function FirstRunScreen() {
 
   return (
     <Screen style={styles.screen}>
-      <View style={styles.column}>
+      <View style={styles.noticeColumn}>
         <ScrollView contentContainerStyle={styles.scrollContent}>
           {notice}
           {isPortrait && grants}
@@ -103,7 +103,7 @@ export function FirstRunScreen() {
       </View>
       {!isPortrait && (
         <ScrollView
-          style={styles.column}
+          style={styles.grantColumn}
           contentContainerStyle={styles.scrollContent}
           persistentScrollbar
         >
@@ -116,7 +116,8 @@ export function FirstRunScreen() {
 
 const useStyles = createStylesHook(({ scale }) => ({
   screen: { flexDirection: 'row', gap: scale(20) },
-  column: { flex: 1, gap: scale(12) },
+  noticeColumn: { flex: 4, gap: scale(12) },
+  grantColumn: { flex: 5 },
   scrollContent: { flexGrow: 1, justifyContent: 'center', gap: scale(24) },
   notice: { gap: scale(10) },
   grants: { gap: scale(8) },

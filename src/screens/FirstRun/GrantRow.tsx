@@ -1,7 +1,7 @@
 import { Icon, type IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import type { Accent } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
+import type { Accent } from '@/theme/colors';
 
 type Props = {
   title: string;

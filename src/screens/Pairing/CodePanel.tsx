@@ -4,9 +4,9 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { PairingCode } from '@/components/PairingCode';
 import { useTranslator } from '@/i18n/TranslatorContext';
+import { useTheme } from '@/theme/ThemeProvider';
 import type { Accent } from '@/theme/colors';
 import { createStylesHook } from '@/theme/createStylesHook';
-import { useTheme } from '@/theme/ThemeProvider';
 import type { PairingNotice, PairingState } from '@/types/pairing';
 import { isolateText } from '@/utils/isolateText';
 

@@ -1,5 +1,7 @@
+import { useIsPermissionBlocked } from './useIsPermissionBlocked';
+
 import { ButtonRow } from '@/components/ButtonRow';
-import type { PillButtonProps } from '@/components/PillButton';
+import { PillButton, type PillButtonProps } from '@/components/PillButton';
 import { useRemedyAction } from '@/hooks/useRemedyAction';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
@@ -15,6 +17,7 @@ export function PairingActions({ state, isLocked, onLeave }: Props) {
   const { pairing } = useServices();
   const { t } = useTranslator();
   const remedyAction = useRemedyAction(errorCode);
+  const isBlocked = useIsPermissionBlocked(errorCode);
 
   function createAction(testID: string, props: PillButtonProps): PillButtonProps {
     return { testID, disabled: isLocked, ...props };
@@ -41,7 +44,10 @@ export function PairingActions({ state, isLocked, onLeave }: Props) {
     if (errorCode) {
       const needsRetryOnly = !remedyAction || ERROR_REMEDIES[errorCode].action === 'retry';
       const remedy = needsRetryOnly ? retry : createAction('pairing-remedy', remedyAction);
-      return [step === 'bonding' ? skip : leave, remedy];
+      const mainAction: PillButtonProps = isBlocked
+        ? { ...remedy, label: t('common.openSettings'), icon: 'cog' }
+        : remedy;
+      return [step === 'bonding' ? skip : leave, mainAction];
     }
     if (step === 'request' || step === 'accepted') {
       return [
@@ -75,5 +81,8 @@ export function PairingActions({ state, isLocked, onLeave }: Props) {
     ];
   }
 
-  return <ButtonRow actions={getActions()} />;
+  const actions = getActions();
+  const onlyAction = actions.length === 1 ? actions[0] : undefined;
+  // A single button spans the card above it.
+  return onlyAction ? <PillButton {...onlyAction} /> : <ButtonRow actions={actions} />;
 }

@@ -1,7 +1,7 @@
-import { useStore } from 'zustand';
+import { CodePanel } from './CodePanel';
+import { useIsPermissionBlocked } from './useIsPermissionBlocked';
 
 import { StatusMessage } from '@/components/StatusMessage';
-import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import type { TranslationKey } from '@/i18n/translator';
 import { ERROR_REMEDIES } from '@/services/connection/errorRemedies';
@@ -9,16 +9,10 @@ import type { ConnectionErrorCode } from '@/types/connection';
 import type { PairingState } from '@/types/pairing';
 import { isolateText } from '@/utils/isolateText';
 
-import { CodePanel } from './CodePanel';
-
 function ErrorPanel({ errorCode }: { errorCode: ConnectionErrorCode }) {
   const { t } = useTranslator();
   const remedy = ERROR_REMEDIES[errorCode];
-  const isBlocked = useStore(
-    useServices().permissionStore,
-    (statuses) =>
-      remedy.action === 'requestPermission' && statuses[remedy.permission] === 'blocked',
-  );
+  const isBlocked = useIsPermissionBlocked(errorCode);
 
   function getMessageKey(): TranslationKey {
     if (isBlocked) return 'pairing.permissionBlocked';

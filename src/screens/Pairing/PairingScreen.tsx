@@ -3,6 +3,9 @@ import { useCallback, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { PairingActions } from './PairingActions';
+import { PairingPanel } from './PairingPanel';
+
 import { Card } from '@/components/Card';
 import { HeadUnitServerSteps } from '@/components/HeadUnitServerSteps';
 import { Screen } from '@/components/Screen';
@@ -17,9 +20,6 @@ import { openMainScreen } from '@/navigation/navigationRef';
 import type { RootScreenProps } from '@/navigation/types';
 import { createStylesHook } from '@/theme/createStylesHook';
 import type { PairingStep } from '@/types/pairing';
-
-import { PairingActions } from './PairingActions';
-import { PairingPanel } from './PairingPanel';
 
 const INSTRUCTION_NAMES = ['open', 'code', 'accept', 'bond'] as const;
 
@@ -82,7 +82,7 @@ export function PairingScreen({ navigation }: RootScreenProps<'Pairing'>) {
 
 const useStyles = createStylesHook(({ scale, isPortrait }) => ({
   screen: { flexDirection: isPortrait ? 'column' : 'row', gap: scale(16) },
-  instructions: { gap: scale(16), ...(isPortrait ? { maxHeight: '48%' } : { width: '38%' }) },
+  instructions: { gap: scale(16), ...(isPortrait ? { maxHeight: '48%' } : { width: '40%' }) },
   main: { flex: 1, gap: scale(12) },
   card: { flex: 1, paddingVertical: scale(8) },
 }));

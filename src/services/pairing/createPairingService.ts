@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import { generatePairingCode, loadPeerName } from './pairingIdentity';
+
 import { createTimer } from '@/services/connection/timer';
 import type { RecordStorage } from '@/services/storage/recordStorage';
 import { getErrorCode } from '@/services/wireless/connectionError';
@@ -17,8 +19,6 @@ import type {
 import type { PeerLink } from '@/types/peerLink';
 import type { LifecycleService, RandomService } from '@/types/system';
 import type { Unsubscribe } from '@/utils/createEmitter';
-
-import { generatePairingCode, loadPeerName } from './pairingIdentity';
 
 export const STILL_WAITING_DELAY_MS = 120_000;
 export const MAX_WRONG_CODE_COUNT = 5;
