@@ -16,6 +16,8 @@ const HOUR_MS = 3_600_000;
 const MAX_JVM_HEAP_GROWTH_BYTE_COUNT = 1024 * 1024;
 /** V8's heap includes compiled code, which varies by several hundred kilobytes. */
 const MAX_JS_HEAP_GROWTH_BYTE_COUNT = 2 * 1024 * 1024;
+const SAMPLE_COUNT = 5;
+const SAMPLE_INTERVAL_MS = 200;
 const SOAK_OPTIONS = { timeout: 600_000 };
 
 const { phone, startHeadUnit } = setUpEndToEndFixture();
@@ -26,9 +28,17 @@ const collectGarbage: () => void = runInNewContext('gc');
 
 type ResourceUsage = Awaited<ReturnType<typeof measureResources>>;
 
+/** Takes the smallest of several samples, because a closing connection still holds its buffers. */
 async function measureResources(bridge: Bridge) {
-  await bridge.clearRecording();
-  const jvmUsage = await bridge.getResourceUsage();
+  const samples = [];
+  for (let index = 0; index < SAMPLE_COUNT; index++) {
+    await waitMs(SAMPLE_INTERVAL_MS);
+    await bridge.clearRecording();
+    samples.push(await bridge.getResourceUsage());
+  }
+  const jvmUsage = samples.reduce((smallest, sample) =>
+    sample.heapByteCount < smallest.heapByteCount ? sample : smallest,
+  );
   collectGarbage();
   return { ...jvmUsage, jsHeapByteCount: process.memoryUsage().heapUsed };
 }
