@@ -2,6 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AppGrid } from './AppGrid';
+
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -12,12 +14,10 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import type { RootScreenProps } from '@/navigation/types';
 import { createAppIndex, searchApps } from '@/services/launcher/appSearch';
-import { createStylesHook } from '@/theme/createStylesHook';
 import { useTheme } from '@/theme/ThemeProvider';
+import { createStylesHook } from '@/theme/createStylesHook';
 import type { InstalledApp } from '@/types/system';
 import { isolateText } from '@/utils/isolateText';
-
-import { AppGrid } from './AppGrid';
 
 const MAX_QUERY_LENGTH = 40;
 
