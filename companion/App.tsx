@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { CurrentScreen } from './src/screens/CurrentScreen';
-import type { CompanionServices } from './src/types/services';
-import type { SetupFlow } from './src/types/setup';
-
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/ToastHost';
 import { UiProviders } from '@/components/UiProviders';
 import { createTranslator } from '@/i18n/translator';
 import { darkColors, lightColors } from '@/theme/colors';
+
+import { CurrentScreen } from './src/screens/CurrentScreen';
+import type { CompanionServices } from './src/types/services';
+import type { SetupFlow } from './src/types/setup';
 
 type Props = {
   services: CompanionServices;

@@ -1,3 +1,7 @@
+import type { Clock } from '@/types/clock';
+import type { ByteStream } from '@/types/radios';
+import { createEmitter } from '@/utils/createEmitter';
+
 import type {
   BluetoothClient,
   BluetoothDeviceInfo,
@@ -16,10 +20,6 @@ import {
 } from '../fakes/fakeSystem';
 import type { SimulatedRadios } from '../radios/simulatedRadios';
 import { OWNER_ADDRESS, type SimulatedGroup } from '../radios/simulatedWifiDirect';
-
-import type { Clock } from '@/types/clock';
-import type { ByteStream } from '@/types/radios';
-import { createEmitter } from '@/utils/createEmitter';
 
 const HEAD_UNIT_PEER_MAC = '3a:aa:bb:cc:dd:01';
 const HEAD_UNIT_BLUETOOTH_ADDRESS = 'A4:AA:BB:CC:DD:01';

@@ -1,8 +1,3 @@
-import { createFakeLifecycle, createFakePermissions } from '../fakes/fakeSystem';
-import { createMemoryStorage } from '../fakes/memoryStorage';
-import { createSeededRandom } from '../fakes/seededRandom';
-import { createSimulatedRadios } from '../radios/simulatedRadios';
-
 import { createPairingLink } from '@/services/pairing/createPairingLink';
 import { createPairingService } from '@/services/pairing/createPairingService';
 import { createRecordStorage } from '@/services/storage/recordStorage';
@@ -12,6 +7,11 @@ import { createPermissionStore } from '@/store/permissionStore';
 import { createPhoneStore } from '@/store/phoneStore';
 import type { Clock } from '@/types/clock';
 import type { LinkStatus } from '@/types/connection';
+
+import { createFakeLifecycle, createFakePermissions } from '../fakes/fakeSystem';
+import { createMemoryStorage } from '../fakes/memoryStorage';
+import { createSeededRandom } from '../fakes/seededRandom';
+import { createSimulatedRadios } from '../radios/simulatedRadios';
 
 export type SimulatedHeadUnit = Awaited<ReturnType<typeof createSimulatedHeadUnit>>;
 

@@ -1,3 +1,6 @@
+import type { Clock } from '@/types/clock';
+import type { PairingService } from '@/types/pairing';
+
 import { createSetupFlow } from '../../companion/src/services/createSetupFlow';
 import { isBrowser, loadFonts, exposePreviewControls, waitUntil } from '../browser/page';
 import { createRealTimeClock } from '../fakes/realTimeClock';
@@ -6,9 +9,6 @@ import { readScenarioOptions } from '../scenarios/scenarioOptions';
 import { createFakeCompanionDevice } from './fakeCompanionDevice';
 import { companionScenarios } from './scenarios';
 import { createSimulatedHeadUnit } from './simulatedHeadUnit';
-
-import type { Clock } from '@/types/clock';
-import type { PairingService } from '@/types/pairing';
 
 const USER_REACTION_MS = 2000;
 

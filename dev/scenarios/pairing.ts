@@ -1,10 +1,10 @@
-import type { LinkScript } from '../fakePeerLink';
-
-import type { Scenario, ScenarioContext } from './scenario';
-
 import { MAX_WRONG_CODE_COUNT } from '@/services/pairing/createPairingService';
 import type { ConnectionErrorCode } from '@/types/connection';
 import type { PermissionName, PermissionStatus } from '@/types/system';
+
+import type { LinkScript } from '../fakePeerLink';
+
+import type { Scenario, ScenarioContext } from './scenario';
 
 type PairingSetup = {
   script?: Partial<LinkScript>;

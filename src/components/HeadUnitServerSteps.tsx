@@ -1,6 +1,6 @@
-import { StepList } from './StepList';
-
 import { useTranslator } from '@/i18n/TranslatorContext';
+
+import { StepList } from './StepList';
 
 const STEP_NAMES = ['settings', 'version', 'start'] as const;
 

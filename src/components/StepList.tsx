@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 type Props = {
   steps: string[];

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from './useServices';
-
 import { showErrorToast } from '@/components/ToastHost';
 import { useTranslator } from '@/i18n/TranslatorContext';
+
+import { useServices } from './useServices';
 
 /** Whether this app is the device's home app, and the chooser that changes it. */
 export function useHomeApp() {

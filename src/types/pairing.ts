@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { ConnectionErrorCode } from './connection';
-
 import type { Subscribe } from '@/utils/createEmitter';
+
+import type { ConnectionErrorCode } from './connection';
 
 /** A request that carried the current code. */
 export type PairRequest = {

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { getActiveScreenName } from '@/navigation/navigationRef';
+
 import { FAKE_PHONE } from '../../dev/fakePeerLink';
 import { renderApp } from '../renderApp';
-
-import { getActiveScreenName } from '@/navigation/navigationRef';
 
 async function renderPairing({ script = {}, statuses = {} } = {}) {
   const app = await renderApp({

@@ -60,3 +60,12 @@ export async function createSetupHarness() {
     },
   };
 }
+
+/** The head unit cannot read its own BSSID. */
+export async function createHiddenBssidHarness(isBssidStable: boolean) {
+  const harness = await createSetupHarness();
+  Object.assign(harness.radios.wifiDirect.behavior, { bssidExposure: 'none', isBssidStable });
+  harness.radios.wifiDirect.destroyGroup();
+  await harness.clock.advanceBy(0);
+  return harness;
+}

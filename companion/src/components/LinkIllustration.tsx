@@ -7,6 +7,8 @@ import type { Accent } from '@/theme/colors';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS } from '@/theme/metrics';
 
+const TILE_ACCENTS: Accent[] = ['green', 'orange', 'blue', 'violet'];
+
 export type Illustration = { icon: IconName; accent: Accent; isBusy?: boolean };
 
 /** A phone and a mounted head unit, with the state of their link between them. */
@@ -34,7 +36,7 @@ export function LinkIllustration({ icon, accent, isBusy }: Illustration) {
         <View style={[styles.device, styles.headUnit]}>
           <Icon name="speedometer" size={30} />
           <View style={styles.tiles}>
-            {(['green', 'orange', 'blue', 'violet'] as const).map((name) => (
+            {TILE_ACCENTS.map((name) => (
               <View key={name} style={[styles.tile, { backgroundColor: colors[name].solid }]} />
             ))}
           </View>

@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-
-import { LinkIllustration, type Illustration } from './LinkIllustration';
-import { StepProgress } from './StepProgress';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
@@ -10,6 +7,12 @@ import { PillButton, type PillButtonProps } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { createStylesHook } from '@/theme/createStylesHook';
+
+import { LinkIllustration, type Illustration } from './LinkIllustration';
+import { StepProgress } from './StepProgress';
+
+/** On a shorter window the text needs all the space. */
+const MIN_ILLUSTRATED_HEIGHT = 600;
 
 export type PageHeader = { stepNumber: number; onBack(): void };
 
@@ -26,6 +29,7 @@ type Props = {
 export function SetupPage({ header, illustration, title, message, actions, children }: Props) {
   const { t } = useTranslator();
   const styles = useStyles();
+  const hasRoom = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
 
   return (
     <Screen verticalPadding={0}>
@@ -43,7 +47,7 @@ export function SetupPage({ header, illustration, title, message, actions, child
           </View>
         )}
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {illustration && <LinkIllustration {...illustration} />}
+          {illustration && hasRoom && <LinkIllustration {...illustration} />}
           <View aria-live="polite" style={styles.text}>
             <AppText role="heading" variant="title">
               {title}
@@ -66,10 +70,11 @@ const useStyles = createStylesHook(({ scale }) => ({
     width: '100%',
     maxWidth: scale(480),
     alignSelf: 'center',
+    paddingBottom: scale(12),
     paddingTop: scale(12),
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: scale(16), marginBottom: scale(16) },
-  content: { flexGrow: 1, gap: scale(20), paddingBottom: scale(16) },
+  content: { flexGrow: 1, gap: scale(20), paddingBottom: scale(4) },
   text: { gap: scale(8) },
-  action: { marginBottom: scale(12) },
+  action: { marginTop: scale(12) },
 }));

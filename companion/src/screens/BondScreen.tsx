@@ -1,10 +1,10 @@
+import { AppText } from '@/components/AppText';
+import { useTranslator } from '@/i18n/TranslatorContext';
+
 import { SetupPage } from '../components/SetupPage';
 
 import type { SetupScreenProps } from './screenProps';
 import { useSkipAction } from './useSkipAction';
-
-import { AppText } from '@/components/AppText';
-import { useTranslator } from '@/i18n/TranslatorContext';
 
 export function BondScreen({ flow, state, header }: SetupScreenProps) {
   const { t } = useTranslator();

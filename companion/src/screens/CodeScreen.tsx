@@ -1,11 +1,11 @@
-import { SetupPage } from '../components/SetupPage';
-
-import type { SetupScreenProps } from './screenProps';
-
 import { TextField } from '@/components/TextField';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { VALUE_FONT_FAMILY } from '@/theme/metrics';
+
+import { SetupPage } from '../components/SetupPage';
+
+import type { SetupScreenProps } from './screenProps';
 
 export function CodeScreen({ flow, state, header }: SetupScreenProps) {
   const { t } = useTranslator();

@@ -1,10 +1,10 @@
-import { SetupPage } from '../components/SetupPage';
-
-import type { SetupScreenProps } from './screenProps';
-
 import { HeadUnitServerSteps } from '@/components/HeadUnitServerSteps';
 import { ListRow } from '@/components/ListRow';
 import { useTranslator } from '@/i18n/TranslatorContext';
+
+import { SetupPage } from '../components/SetupPage';
+
+import type { SetupScreenProps } from './screenProps';
 
 export function DoneScreen({ flow, state }: SetupScreenProps) {
   const { peerName, bssidStatus, hasBluetoothBond } = state;

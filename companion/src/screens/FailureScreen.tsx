@@ -1,10 +1,10 @@
+import type { IconName } from '@/components/Icon';
+import { useTranslator } from '@/i18n/TranslatorContext';
+
 import { SetupPage } from '../components/SetupPage';
 import type { SetupFailure } from '../types/setup';
 
 import type { SetupScreenProps } from './screenProps';
-
-import type { IconName } from '@/components/Icon';
-import { useTranslator } from '@/i18n/TranslatorContext';
 
 const FAILURE_ICONS: Record<SetupFailure, IconName> = {
   unreachable: 'wifi-off',

@@ -1,11 +1,11 @@
-import { SetupPage } from '../components/SetupPage';
-
-import type { SetupScreenProps } from './screenProps';
-
 import { Card } from '@/components/Card';
 import { PairingCode } from '@/components/PairingCode';
 import type { PillButtonProps } from '@/components/PillButton';
 import { useTranslator } from '@/i18n/TranslatorContext';
+
+import { SetupPage } from '../components/SetupPage';
+
+import type { SetupScreenProps } from './screenProps';
 
 /** The steps between the code and the bond, in which the user acts on the head unit. */
 export function ProgressScreen({ flow, state, header }: SetupScreenProps) {

@@ -1,16 +1,16 @@
-import { SetupPage } from '../components/SetupPage';
-import { isPermissionRequirement } from '../services/requirements';
-import type { Requirement, RequirementName } from '../types/setup';
-
-import type { SetupScreenProps } from './screenProps';
-import { useSkipAction } from './useSkipAction';
-
 import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
 import type { PillButtonProps } from '@/components/PillButton';
 import { showErrorToast } from '@/components/ToastHost';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import type { TranslationKey } from '@/i18n/translator';
+
+import { SetupPage } from '../components/SetupPage';
+import { isPermissionRequirement } from '../services/requirements';
+import type { Requirement, RequirementName } from '../types/setup';
+
+import type { SetupScreenProps } from './screenProps';
+import { useSkipAction } from './useSkipAction';
 
 const EXPLANATIONS: Record<RequirementName, { icon: IconName; messageKey: TranslationKey }> = {
   androidAutoMissing: { icon: 'download', messageKey: 'setup.requirements.androidAutoMessage' },

@@ -1,15 +1,15 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { SetupPage } from '../components/SetupPage';
-
-import type { SetupScreenProps } from './screenProps';
-
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
+
+import { SetupPage } from '../components/SetupPage';
+
+import type { SetupScreenProps } from './screenProps';
 
 export function SearchScreen({ flow, state, header }: SetupScreenProps) {
   const { t } = useTranslator();

@@ -1,9 +1,9 @@
+import { StepList } from '@/components/StepList';
+import { useTranslator } from '@/i18n/TranslatorContext';
+
 import { SetupPage } from '../components/SetupPage';
 
 import type { SetupScreenProps } from './screenProps';
-
-import { StepList } from '@/components/StepList';
-import { useTranslator } from '@/i18n/TranslatorContext';
 
 const INSTRUCTION_NAMES = ['pairing', 'permissions', 'code'] as const;
 

@@ -1,7 +1,7 @@
-import type { SetupFlow } from '../types/setup';
-
 import type { PillButtonProps } from '@/components/PillButton';
 import { useTranslator } from '@/i18n/TranslatorContext';
+
+import type { SetupFlow } from '../types/setup';
 
 export function useSkipAction(flow: SetupFlow): PillButtonProps {
   const { t } = useTranslator();

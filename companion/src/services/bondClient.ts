@@ -1,9 +1,9 @@
+import type { Scope } from '@/services/connection/scope';
+import type { ClientChannel } from '@/services/pairing/messageChannel';
+
 import type { BluetoothClient } from '../types/services';
 
 import { runRepeatedly, runWithTimeout } from './scheduling';
-
-import type { Scope } from '@/services/connection/scope';
-import type { ClientChannel } from '@/services/pairing/messageChannel';
 
 const INQUIRY_INTERVAL_MS = 13_000;
 const SEARCH_TIMEOUT_MS = 60_000;
@@ -84,9 +84,10 @@ export function startBondClient(options: Options): BondClient {
       const { message } = result;
       if (message.type === 'finished') return finish(message.hasBluetoothBond);
       // The invitation is repeated when the head unit's user asks again to be discoverable.
-      if (message.type === 'bondInvitation' && !invitation) {
+      if (message.type === 'bondInvitation') {
+        const isFirstInvitation = invitation === null;
         invitation = message;
-        if (attemptScope) startAttempt();
+        if (isFirstInvitation && attemptScope) startAttempt();
       }
       result = await channel.receive();
     }

@@ -1,5 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createScope, type Scope } from '@/services/connection/scope';
+import { pairingCodeSchema, requestedNameSchema } from '@/services/pairing/setupProtocol';
+
 import type { CompanionServices } from '../types/services';
 import type { RequirementName, SetupFlow, SetupState } from '../types/setup';
 
@@ -11,10 +14,7 @@ import { BOND_REQUIREMENTS, createRequirementChecker, SEARCH_REQUIREMENTS } from
 import { requestPairing, type Acceptance } from './setupClient';
 import { SetupError } from './setupError';
 
-import { createScope, type Scope } from '@/services/connection/scope';
-import { pairingCodeSchema, requestedNameSchema } from '@/services/pairing/setupProtocol';
-
-export const SLOW_SEARCH_DELAY_MS = 20_000;
+const SLOW_SEARCH_DELAY_MS = 20_000;
 const FALLBACK_PHONE_NAME = 'Android';
 
 const INITIAL_STATE: SetupState = {

@@ -1,11 +1,11 @@
+import type { Scope } from '@/services/connection/scope';
+import { createMessageChannel, type ClientChannel } from '@/services/pairing/messageChannel';
+import { bssidSchema, headUnitMessageSchema, SETUP_PORT } from '@/services/pairing/setupProtocol';
+
 import type { CompanionServices, JoinedGroup } from '../types/services';
 
 import { stopDiscovery, watchHeadUnits } from './headUnitDiscovery';
 import { runWithTimeout } from './scheduling';
-
-import type { Scope } from '@/services/connection/scope';
-import { createMessageChannel, type ClientChannel } from '@/services/pairing/messageChannel';
-import { bssidSchema, headUnitMessageSchema, SETUP_PORT } from '@/services/pairing/setupProtocol';
 
 const DISCOVERY_TIMEOUT_MS = 30_000;
 /** Android asks on the head unit before it admits a push-button client. */

@@ -1,9 +1,9 @@
+import type { Scope } from '@/services/connection/scope';
+import { SETUP_SERVICE_TYPE } from '@/services/pairing/setupProtocol';
+
 import type { DiscoveredService, WifiClient } from '../types/services';
 
 import { runRepeatedly } from './scheduling';
-
-import type { Scope } from '@/services/connection/scope';
-import { SETUP_SERVICE_TYPE } from '@/services/pairing/setupProtocol';
 
 /** A query is lost whenever the head unit's radio is on another channel, so it is repeated. */
 const DISCOVERY_INTERVAL_MS = 8000;

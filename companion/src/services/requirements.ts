@@ -1,7 +1,7 @@
+import type { PermissionName, SystemSettingsPage } from '@/types/system';
+
 import type { CompanionServices } from '../types/services';
 import type { Requirement, RequirementName } from '../types/setup';
-
-import type { PermissionName, SystemSettingsPage } from '@/types/system';
 
 const ANDROID_AUTO_STORE_URL = 'market://details?id=com.google.android.projection.gearhead';
 

@@ -1,8 +1,3 @@
-import type { SetupFailure } from '../types/setup';
-
-import type { GroupClient } from './groupClient';
-import { SetupError } from './setupError';
-
 import type { Scope } from '@/services/connection/scope';
 import type { ClientChannel } from '@/services/pairing/messageChannel';
 import {
@@ -12,8 +7,13 @@ import {
 } from '@/services/pairing/setupProtocol';
 import type { BssidStatus } from '@/types/pairing';
 
+import type { SetupFailure } from '../types/setup';
+
+import type { GroupClient } from './groupClient';
+import { SetupError } from './setupError';
+
 const REPLY_TIMEOUT_MS = 10_000;
-export const DECISION_TIMEOUT_MS = 120_000;
+const DECISION_TIMEOUT_MS = 120_000;
 const REJOIN_DELAY_MS = 2000;
 
 const FAILURE_BY_REJECTION: Record<RejectionReason, SetupFailure | 'wrongCode'> = {

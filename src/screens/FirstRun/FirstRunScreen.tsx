@@ -2,9 +2,6 @@ import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { GrantRow } from './GrantRow';
-import { listPermissionItems, type PermissionItem } from './permissionItems';
-
 import { AppText } from '@/components/AppText';
 import { IconBadge } from '@/components/IconBadge';
 import { PillButton } from '@/components/PillButton';
@@ -16,6 +13,9 @@ import { useTranslator } from '@/i18n/TranslatorContext';
 import { openMainScreen } from '@/navigation/navigationRef';
 import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
+
+import { GrantRow } from './GrantRow';
+import { listPermissionItems, type PermissionItem } from './permissionItems';
 
 export function FirstRunScreen() {
   const { device, permissionStore, settingsStore } = useServices();

@@ -1,5 +1,3 @@
-import { useIsPermissionBlocked } from './useIsPermissionBlocked';
-
 import { ButtonRow } from '@/components/ButtonRow';
 import { PillButton, type PillButtonProps } from '@/components/PillButton';
 import { useRemedyAction } from '@/hooks/useRemedyAction';
@@ -8,6 +6,8 @@ import { useTranslator } from '@/i18n/TranslatorContext';
 import { openMainScreen } from '@/navigation/navigationRef';
 import { ERROR_REMEDIES } from '@/services/connection/errorRemedies';
 import type { PairingState } from '@/types/pairing';
+
+import { useIsPermissionBlocked } from './useIsPermissionBlocked';
 
 type Props = { state: PairingState; isLocked: boolean; onLeave(): void };
 

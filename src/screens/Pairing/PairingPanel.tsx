@@ -1,6 +1,3 @@
-import { CodePanel } from './CodePanel';
-import { useIsPermissionBlocked } from './useIsPermissionBlocked';
-
 import { StatusMessage } from '@/components/StatusMessage';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import type { TranslationKey } from '@/i18n/translator';
@@ -8,6 +5,9 @@ import { ERROR_REMEDIES } from '@/services/connection/errorRemedies';
 import type { ConnectionErrorCode } from '@/types/connection';
 import type { PairingState } from '@/types/pairing';
 import { isolateText } from '@/utils/isolateText';
+
+import { CodePanel } from './CodePanel';
+import { useIsPermissionBlocked } from './useIsPermissionBlocked';
 
 function ErrorPanel({ errorCode }: { errorCode: ConnectionErrorCode }) {
   const { t } = useTranslator();

@@ -3,9 +3,6 @@ import { useCallback, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { PairingActions } from './PairingActions';
-import { PairingPanel } from './PairingPanel';
-
 import { Card } from '@/components/Card';
 import { HeadUnitServerSteps } from '@/components/HeadUnitServerSteps';
 import { Screen } from '@/components/Screen';
@@ -20,6 +17,9 @@ import { openMainScreen } from '@/navigation/navigationRef';
 import type { RootScreenProps } from '@/navigation/types';
 import { createStylesHook } from '@/theme/createStylesHook';
 import type { PairingStep } from '@/types/pairing';
+
+import { PairingActions } from './PairingActions';
+import { PairingPanel } from './PairingPanel';
 
 const INSTRUCTION_NAMES = ['open', 'code', 'accept', 'bond'] as const;
 

@@ -1,10 +1,10 @@
-import type { ServerChannel } from './messageChannel';
-import { SETUP_PROTOCOL_VERSION, SETUP_SERVICE_TYPE, type CompanionMessage } from './setupProtocol';
-import { startSetupServer } from './setupServer';
-
 import { ConnectionError } from '@/services/wireless/connectionError';
 import type { Clock } from '@/types/clock';
 import type { Radios, StreamListener } from '@/types/radios';
+
+import type { ServerChannel } from './messageChannel';
+import { SETUP_PROTOCOL_VERSION, SETUP_SERVICE_TYPE, type CompanionMessage } from './setupProtocol';
+import { startSetupServer } from './setupServer';
 
 type Options = {
   radios: Radios;

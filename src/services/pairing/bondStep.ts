@@ -1,7 +1,7 @@
-import type { ServerChannel } from './messageChannel';
-
 import { ConnectionError } from '@/services/wireless/connectionError';
 import type { BluetoothRadio } from '@/types/radios';
+
+import type { ServerChannel } from './messageChannel';
 
 const DISCOVERABLE_DURATION_S = 120;
 

@@ -1,11 +1,11 @@
-import type { Advertiser } from './advertiser';
-import type { ServerChannel } from './messageChannel';
-import { BSSID_CHECK_TIMEOUT_MS } from './setupProtocol';
-
 import type { GroupOwner } from '@/services/wireless/groupOwner';
 import type { Clock } from '@/types/clock';
 import type { BssidStatus } from '@/types/pairing';
 import type { RandomService } from '@/types/system';
+
+import type { Advertiser } from './advertiser';
+import type { ServerChannel } from './messageChannel';
+import { BSSID_CHECK_TIMEOUT_MS } from './setupProtocol';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 3000;
 

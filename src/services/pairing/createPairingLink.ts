@@ -1,11 +1,11 @@
+import type { PairingEvent, PairingLink, PairRequest } from '@/types/pairing';
+import { createEmitter } from '@/utils/createEmitter';
+
 import {
   createPairingSession,
   type PairingLinkDependencies,
   type PairingSession,
 } from './pairingSession';
-
-import type { PairingEvent, PairingLink, PairRequest } from '@/types/pairing';
-import { createEmitter } from '@/utils/createEmitter';
 
 export function createPairingLink(dependencies: PairingLinkDependencies): PairingLink {
   const requestEmitter = createEmitter<PairRequest>();

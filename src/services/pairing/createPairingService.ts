@@ -1,7 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { generatePairingCode, loadPeerName } from './pairingIdentity';
-
 import { createTimer } from '@/services/connection/timer';
 import type { RecordStorage } from '@/services/storage/recordStorage';
 import { getErrorCode } from '@/services/wireless/connectionError';
@@ -20,7 +18,9 @@ import type { PeerLink } from '@/types/peerLink';
 import type { LifecycleService, RandomService } from '@/types/system';
 import type { Unsubscribe } from '@/utils/createEmitter';
 
-export const STILL_WAITING_DELAY_MS = 120_000;
+import { generatePairingCode, loadPeerName } from './pairingIdentity';
+
+const STILL_WAITING_DELAY_MS = 120_000;
 export const MAX_WRONG_CODE_COUNT = 5;
 
 const CLOSED_STATE: PairingState = {

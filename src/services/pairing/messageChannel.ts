@@ -1,11 +1,11 @@
 import type { z } from 'zod';
 
-import { createMessageDecoder, encodeMessage, type DecodeResult } from './messageCodec';
-import type { CompanionMessage, HeadUnitMessage } from './setupProtocol';
-
 import type { Clock } from '@/types/clock';
 import type { ByteStream } from '@/types/radios';
 import { createEmitter, type Subscribe } from '@/utils/createEmitter';
+
+import { createMessageDecoder, encodeMessage, type DecodeResult } from './messageCodec';
+import type { CompanionMessage, HeadUnitMessage } from './setupProtocol';
 
 /** No valid exchange has more than three unread messages. */
 const MAX_QUEUED_MESSAGE_COUNT = 8;

@@ -1,11 +1,11 @@
+import { decodeRecord } from '@/services/storage/recordDefinition';
+import { createRecordStorage } from '@/services/storage/recordStorage';
+
 import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
 import { createSimulatedClock } from '../../../dev/fakes/simulatedClock';
 import peerNameFixture from '../../../test/fixtures/storage/peerName.v1.json';
 
 import { generatePairingCode, loadPeerName, peerNameRecord } from './pairingIdentity';
-
-import { decodeRecord } from '@/services/storage/recordDefinition';
-import { createRecordStorage } from '@/services/storage/recordStorage';
 
 function createScriptedRandom(bytes: number[]) {
   return {

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { PAIRING_CODE_LENGTH } from './setupProtocol';
-
 import type { RecordDefinition } from '@/services/storage/recordDefinition';
 import type { RecordStorage } from '@/services/storage/recordStorage';
 import type { RandomService } from '@/types/system';
+
+import { PAIRING_CODE_LENGTH } from './setupProtocol';
 
 /** The largest multiple of 10 that a byte can reach. Higher values would bias the digits. */
 const UNBIASED_BYTE_LIMIT = 250;

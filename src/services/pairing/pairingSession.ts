@@ -1,3 +1,9 @@
+import type { GroupOwner } from '@/services/wireless/groupOwner';
+import type { Clock } from '@/types/clock';
+import type { PairingEvent, PairRequest } from '@/types/pairing';
+import type { Radios } from '@/types/radios';
+import type { RandomService } from '@/types/system';
+
 import { createAdvertiser } from './advertiser';
 import { startBondStep, type BondStep } from './bondStep';
 import { createBssidCheck, type BssidReport } from './bssidCheck';
@@ -6,14 +12,8 @@ import type { ServerChannel } from './messageChannel';
 import type { CompanionMessage } from './setupProtocol';
 import { rejectChannel } from './setupServer';
 
-import type { GroupOwner } from '@/services/wireless/groupOwner';
-import type { Clock } from '@/types/clock';
-import type { PairingEvent, PairRequest } from '@/types/pairing';
-import type { Radios } from '@/types/radios';
-import type { RandomService } from '@/types/system';
-
 /** Across all sockets, so that reconnecting does not speed up guessing. */
-export const MIN_CODE_CHECK_INTERVAL_MS = 1000;
+const MIN_CODE_CHECK_INTERVAL_MS = 1000;
 
 export type PairingLinkDependencies = {
   radios: Radios;

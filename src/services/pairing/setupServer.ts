@@ -1,3 +1,6 @@
+import type { Clock } from '@/types/clock';
+import type { ByteStream, StreamListener, TcpService } from '@/types/radios';
+
 import { createMessageChannel, type ServerChannel } from './messageChannel';
 import {
   companionMessageSchema,
@@ -5,9 +8,6 @@ import {
   type CompanionMessage,
   type RejectionReason,
 } from './setupProtocol';
-
-import type { Clock } from '@/types/clock';
-import type { ByteStream, StreamListener, TcpService } from '@/types/radios';
 
 /** Covers the Wi-Fi scan that the companion runs between connecting and sending. */
 export const FIRST_MESSAGE_TIMEOUT_MS = 30_000;

@@ -1,0 +1,20 @@
+import { FAKE_PHONE } from '../../dev/fakes/fakePairingLink';
+
+export const SECOND_PHONE = {
+  name: 'Galaxy A55',
+  peerMac: '3a:66:77:88:99:00',
+  bluetoothAddress: 'A4:66:77:88:99:00',
+  ipAddress: '192.168.49.77',
+};
+
+export const WIFI_ONLY_RECORD = {
+  id: expect.any(String),
+  name: FAKE_PHONE.name,
+  peerMac: FAKE_PHONE.peerMac,
+  bluetoothAddress: null,
+  lastIpHint: FAKE_PHONE.ipAddress,
+  pairedAt: expect.stringMatching(/^2027-06-12T/),
+  lastConnectedAt: null,
+};
+
+export const BONDED_RECORD = { ...WIFI_ONLY_RECORD, bluetoothAddress: FAKE_PHONE.bluetoothAddress };
