@@ -6,7 +6,7 @@ import type { RideSegment } from './scenicRide';
 const CORNER_COUNT = 8;
 
 /** Each scenario changes the default conditions of `generateRide` in one way. */
-export const ACCURACY_SCENARIOS = {
+export const ACCURACY_SCENARIOS: Record<string, RideConditions> = {
   'upright landscape': {},
   'reverse landscape': { pose: { reclineDeg: 15, rotationDeg: 180, yawDeg: 0 } },
   'crooked mount': { pose: { reclineDeg: 50, rotationDeg: 14, yawDeg: 0 } },
@@ -23,7 +23,7 @@ export const ACCURACY_SCENARIOS = {
   'fix gap of 15 s': { fixGaps: [[40, 55]] },
   'sensor pause of 5 s': { sensorPauses: [[45, 50]] },
   'speed bumps': { bumpTimesS: [12, 25, 38, 51, 64] },
-} satisfies Record<string, RideConditions>;
+};
 
 /** A launch, corners to both sides on grades of up to 10 %, and an emergency stop. */
 export function createRandomRoute(seed: number): RideSegment[] {

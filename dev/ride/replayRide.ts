@@ -55,6 +55,11 @@ async function runReplay() {
   return formatJson({ maxLeanLeftDeg, maxLeanRightDeg, maxAccelG, maxBrakeG });
 }
 
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 runReplay().then(console.log, (error: Error) => {
   console.error(error.message);
   process.exitCode = 1;

@@ -1,10 +1,9 @@
 import { CALIBRATION_DURATION_MS } from '@/services/ride/rideConstants';
 import type { CalibrationResult, LiveMotion, RideMaxima } from '@/types/ride';
-import type { LocationFix, MotionSample } from '@/types/sensors';
-import { createEmitter } from '@/utils/createEmitter';
 
 import { createSimulatedClock } from '../fakes/simulatedClock';
 
+import { createManualSensors } from './manualSensors';
 import { startRideHarness } from './rideHarness';
 import { RideLogError, type RideLogRow } from './rideLog';
 
@@ -26,22 +25,8 @@ export async function replayRideLog(
   { shouldCalibrate = true } = {},
 ): Promise<ReplayResult> {
   const clock = createSimulatedClock();
-  const fixes = createEmitter<LocationFix>();
-  const accelerometer = createEmitter<MotionSample>();
-  const gyroscope = createEmitter<MotionSample>();
-  const { ride } = await startRideHarness({
-    clock,
-    location: {
-      watchFixes: fixes.subscribe,
-      getLastKnownFix: async () => null,
-      isEnabled: async () => true,
-    },
-    motion: {
-      watchAccelerometer: accelerometer.subscribe,
-      watchGyroscope: gyroscope.subscribe,
-      hasGyroscope: async () => rows.some((row) => row.gyroscope),
-    },
-  });
+  const sensors = createManualSensors(rows.some((row) => row.gyroscope));
+  const { ride } = await startRideHarness({ clock, ...sensors });
   let liveMotion: LiveMotion = { leanDeg: 0, longitudinalG: 0 };
   ride.onMotion(({ leanDeg, longitudinalG }) => (liveMotion = { leanDeg, longitudinalG }));
   const calibration = shouldCalibrate ? ride.calibrate('motorcycle') : null;
@@ -52,12 +37,7 @@ export async function replayRideLog(
     const { timeS } = row;
     await clock.advanceBy(Math.min((timeS - previousTimeS) * 1000, MAX_CLOCK_STEP_MS));
     previousTimeS = timeS;
-    if (row.fix) {
-      const noPosition = { latitudeDeg: 0, longitudeDeg: 0 };
-      fixes.emit({ ...row.fix, ...noPosition, ellipsoidAltitudeM: null, verticalAccuracyM: null });
-    }
-    if (row.gyroscope) gyroscope.emit({ timeS, ...row.gyroscope });
-    accelerometer.emit({ timeS, ...row.accelerometer });
+    sensors.emitRow(row);
     samples.push(liveMotion);
   }
   ride.stop();

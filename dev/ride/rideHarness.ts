@@ -49,7 +49,6 @@ export async function startRideHarness(options: Options) {
     ride,
     storage,
     settingsStore,
-    permissionStore,
     getChimeCount: () => chimeCount,
     setLifecycle(change: Partial<typeof device>) {
       Object.assign(device, change);

@@ -118,10 +118,7 @@ export function createTripRecorder(
   }
 
   function endIdleTrip() {
-    if (!active) return;
-    // Negative if the wall clock was set back before a restart.
-    const idleMs = clock.getMonotonicMs() - active.lastMovedMs;
-    if (Math.abs(idleMs) >= IDLE_TIMEOUT_MS) endTrip();
+    if (active && clock.getMonotonicMs() - active.lastMovedMs >= IDLE_TIMEOUT_MS) endTrip();
   }
 
   /** Returns the sample that it added, if one was due. */
@@ -176,8 +173,8 @@ export function createTripRecorder(
     const idleMs = clock.getEpochMs() - Date.parse(lastMovedAt);
     active = activateTrip(trip, samples, clock.getMonotonicMs() - idleMs);
     active.recentSamples = unsavedSamples;
-    endIdleTrip();
-    if (!active) return;
+    // A negative time means that the wall clock was set back, so the real one is unknown.
+    if (idleMs < 0 || idleMs >= IDLE_TIMEOUT_MS) return endTrip();
     store.setState({ trip, profile: samples.map((sample) => decodeSample(sample, trip)) });
   }
 

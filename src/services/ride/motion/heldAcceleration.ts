@@ -4,8 +4,10 @@ import type { Vibration } from './vibrationMeter';
 
 const HOLD_DURATION_S = 0.15;
 /** Smoothing time per m/s² of vibration on one axis. A clean signal is not smoothed. */
-const SMOOTHING_S_PER_MPS2 = 0.1;
-const MAX_SMOOTHING_S = 0.4;
+const SMOOTHING_S_PER_MPS2 = 0.15;
+const MAX_SMOOTHING_S = 0.3;
+/** How far the remaining vibration typically lifts a peak. */
+const PEAK_NOISE_G_PER_MPS2 = 0.007;
 
 /** Returns the smallest same-sign value of the last 150 ms, or 0 if the sign changed. */
 export type HoldAcceleration = (stepS: number, accelerationG: number) => number;
@@ -29,6 +31,9 @@ export function createAccelerationHold(vibration: Readonly<Vibration>): HoldAcce
     firstStageG += (medianWindow.getQuantile(0.5) - firstStageG) * weight;
     smoothedG += (firstStageG - smoothedG) * weight;
     holdWindow.addSample(timeS, smoothedG);
-    return Math.max(holdWindow.getQuantile(0), 0) + Math.min(holdWindow.getQuantile(1), 0);
+    const peakNoiseG = PEAK_NOISE_G_PER_MPS2 * vibration.noiseMps2;
+    const heldAccelerationG = Math.max(holdWindow.getQuantile(0) - peakNoiseG, 0);
+    const heldBrakingG = Math.min(holdWindow.getQuantile(1) + peakNoiseG, 0);
+    return heldAccelerationG + heldBrakingG;
   };
 }

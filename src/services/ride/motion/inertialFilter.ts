@@ -54,7 +54,10 @@ const SLIP_DEVIATION_RAD = 0.02;
 const LEVER_ARM_M = 1;
 /** A resting gyroscope's output is only a guide to its bias under vibration. */
 const RESTING_BIAS_DEVIATION_RADPS = 0.005;
+const STRAIGHT_ROAD_DEVIATION_MPS2 = 1.2;
 
+/** With less centripetal acceleration than this, the road counts as straight. */
+const MAX_STRAIGHT_ROAD_MPS2 = 1;
 const MAX_INNOVATION_DEVIATIONS = 5;
 const SETTLED_ATTITUDE_RAD = 3 * RAD_PER_DEG;
 
@@ -108,6 +111,7 @@ export function createInertialFilter(
   const lateralRow = createSparseRow([VELOCITY_X, VELOCITY_Y, VELOCITY_Z, TRAVEL_YAW]);
   const verticalRow = createSparseRow([VELOCITY_X, VELOCITY_Y, VELOCITY_Z, TRAVEL_PITCH]);
   const speedRow = createSparseRow([VELOCITY_X, VELOCITY_Y, VELOCITY_Z, PITCH, FIX_LATENCY]);
+  const straightRoadRow = createSparseRow([RATE_BIAS_Z]);
   let pendingS = 0;
   let pendingSampleCount = 0;
   let pendingSpeedChangeMps = 0;
@@ -212,6 +216,15 @@ export function createInertialFilter(
     return measureVelocity(speedRow, travel.forward, speedMps + getChangeMps(latencyS), variance);
   }
 
+  /** At a steady speed, yaw bias looks like a wide turn. Over minutes, such turns average out. */
+  function assumeStraightRoad(speedMps: number) {
+    const centripetalMps2 = (recentMotion.rate.z - state[RATE_BIAS_Z]!) * speedMps;
+    if (Math.abs(centripetalMps2) > MAX_STRAIGHT_ROAD_MPS2) return;
+    straightRoadRow.values[0] = speedMps;
+    const variance = STRAIGHT_ROAD_DEVIATION_MPS2 ** 2;
+    filter.applyMeasurement(straightRoadRow, centripetalMps2, variance, MAX_INNOVATION_DEVIATIONS);
+  }
+
   resetRateBias(createVector(), RATE_BIAS_DEVIATION_RADPS);
   filter.resetState(FORCE_BIAS_Z, 0, FORCE_BIAS_DEVIATION_MPS2);
   filter.resetState(TRAVEL_YAW, 0, TRAVEL_YAW_DEVIATION_RAD);
@@ -241,6 +254,7 @@ export function createInertialFilter(
     },
     addSpeed(speedMps) {
       if (!isRunning) return;
+      assumeStraightRoad(speedMps);
       readState();
       const isAccepted = measureSpeed(speedMps);
       // One implausible fix is an outlier. Two in a row mean that the filter is wrong.

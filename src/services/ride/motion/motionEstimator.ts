@@ -26,12 +26,13 @@ const SMOOTHING_TIME_CONSTANT_S = 0.2;
 const MAX_SAMPLE_GAP_S = 0.5;
 /** Without fixes, the inertial filter carries the speed for this long. */
 const MAX_FIX_GAP_S = 30;
-/** The inertial filter starts from a mean, because one sample is mostly vibration. */
+/** One sample is mostly vibration, so the inertial filter restarts from each of the first means. */
 const WARM_UP_SAMPLE_COUNT = 5;
-const LEAN_NOISE_DEG_PER_MPS2 = 0.25;
+const LEAN_NOISE_DEG_PER_MPS2 = 0.2;
 const REST_BLOCK_COUNT = 4;
 /** A larger change of the up vector at rest means that the device was mounted differently. */
 const REMOUNT_ANGLE_RAD = 12 * RAD_PER_DEG;
+const SAME_FRAME_ANGLE_RAD = 0.1 * RAD_PER_DEG;
 /** Beyond the range of any phone's sensors. */
 const MAX_FORCE_MPS2 = 1000;
 const MAX_RATE_RADPS = 200;
@@ -85,6 +86,7 @@ export function createMotionEstimator(): MotionEstimator {
   let calibration: Calibration | null = null;
   let frame: MountFrame | null = null;
   let restingDeviceRate: Vector | null = null;
+  let hasRested = false;
   let sampleCount = 0;
   let recentBlocks: MotionBlock[] = [];
   let gyroscopeTimeS = -Infinity;
@@ -106,6 +108,11 @@ export function createMotionEstimator(): MotionEstimator {
     convertToMountFrame(recentMotion.rate, deviceRate, frame);
   }
 
+  function updateFrame(gravity: Vector, toleranceRad: number) {
+    const up = selectUpVector(calibration, gravity);
+    if (!frame || getAngleRad(up, frame.up) > toleranceRad) setFrame(createMountFrame(up));
+  }
+
   function applyRest() {
     const hasSpeed = fixAgeS < MAX_FIX_GAP_S;
     if (!frame || recentBlocks.length < REST_BLOCK_COUNT) return;
@@ -113,8 +120,8 @@ export function createMotionEstimator(): MotionEstimator {
     const restingMean = getRestingMean(recentBlocks);
     if (!restingMean) return;
 
-    const up = selectUpVector(calibration, restingMean.force);
-    if (getAngleRad(up, frame.up) > REMOUNT_ANGLE_RAD) setFrame(createMountFrame(up));
+    updateFrame(restingMean.force, hasRested ? REMOUNT_ANGLE_RAD : SAME_FRAME_ANGLE_RAD);
+    hasRested = true;
     if (!hasSpeed) return;
     restingDeviceRate = restingMean.rate;
     inertialFilter.setRestingRate(getMountVector(restingMean.rate, frame));
@@ -122,6 +129,8 @@ export function createMotionEstimator(): MotionEstimator {
   }
 
   function addBlock(block: MotionBlock) {
+    // Until now, the frame rested on a single sample.
+    if (recentBlocks.length === 0 && !hasRested) updateFrame(block.force, REMOUNT_ANGLE_RAD);
     recentBlocks = [...recentBlocks.slice(1 - REST_BLOCK_COUNT), block];
     applyRest();
     blocks.emit(block);
@@ -133,7 +142,7 @@ export function createMotionEstimator(): MotionEstimator {
     recentBlocks = [];
     inertialFilter.stop();
     fixAgeS = pauseS > 0 ? fixAgeS + pauseS : Infinity;
-    if (!frame) setFrame(createMountFrame(selectUpVector(calibration, sample)));
+    if (!frame) updateFrame(sample, 0);
   }
 
   function applyFix(currentFrame: MountFrame) {
@@ -149,7 +158,8 @@ export function createMotionEstimator(): MotionEstimator {
   function updateEstimate(stepS: number, weight: number, hasRate: boolean) {
     let leanDeg: number;
     let accelerationMps2: number;
-    if (hasRate && fixAgeS < MAX_FIX_GAP_S && sampleCount > WARM_UP_SAMPLE_COUNT) {
+    if (hasRate && fixAgeS < MAX_FIX_GAP_S) {
+      if (sampleCount <= WARM_UP_SAMPLE_COUNT) inertialFilter.stop();
       inertialFilter.addSample(stepS, force, rate, fixSpeedMps);
       const inertial = inertialFilter.estimate;
       leanDeg = estimate.leanDeg + (inertial.leanRad / RAD_PER_DEG - estimate.leanDeg) * weight;
@@ -216,7 +226,8 @@ export function createMotionEstimator(): MotionEstimator {
     setCalibration(newCalibration) {
       calibration = newCalibration;
       if (!frame) return;
-      setFrame(createMountFrame(selectUpVector(calibration, smoothedDeviceForce)));
+      frame = null;
+      updateFrame(smoothedDeviceForce, 0);
       applyRest();
     },
   };
