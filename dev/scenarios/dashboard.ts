@@ -63,6 +63,14 @@ const instrumentScenarios: Scenario[] = [
   createRidingScenario('dashboard-lean', 'Lean', { leanDeg: 28 }),
   createRidingScenario('dashboard-lean-left', 'Lean', { leanDeg: -22 }),
   createRidingScenario('dashboard-g-force', 'GForce'),
+  {
+    ...createRidingScenario('dashboard-g-force-braking', 'GForce'),
+    async run(context) {
+      await waitForReadings(({ speedMps }) => (speedMps ?? 0) > 20)(context);
+      context.device.ride.setRide({ longitudinalG: -0.3 });
+      await waitForReadings(({ longitudinalG }) => longitudinalG < -0.25)(context);
+    },
+  },
   createRidingScenario('dashboard-altitude', 'Altitude'),
   { ...createRidingScenario('dashboard-speed-imperial', 'Speed'), settings: IMPERIAL_UNITS },
   { ...createRidingScenario('dashboard-altitude-imperial', 'Altitude'), settings: IMPERIAL_UNITS },

@@ -27,12 +27,13 @@ function finishAnimations() {
   for (let timeMs = 0; timeMs < SETTLE_DURATION_MS; timeMs += 1000) advanceAnimations(1000);
 }
 
-/** The path that Reanimated last applied. It is not among the props that React rendered. */
+/** The paths that Reanimated last applied. They are not among the props that React rendered. */
 function getArcPath(): string {
-  const arc = screen.UNSAFE_root.find(
+  return screen.UNSAFE_root.findAll(
     ({ props }) => props.testID === 'dial-arc' && props.jestAnimatedProps,
-  );
-  return arc.props.jestAnimatedProps.value.d;
+  )
+    .map(({ props }) => props.jestAnimatedProps.value.d)
+    .join();
 }
 
 /** Opens the Lean tab again inside a profiler, and returns the mock that each commit calls. */

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Text, type TextProps } from 'react-native-svg';
 
-import { VALUE_FONT_FAMILY } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
+import { VALUE_FONT_FAMILY } from '@/theme/metrics';
 import type { Size } from '@/types/projection';
 
 type Props = { size: Size; children: ReactNode };

@@ -7,9 +7,9 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
+import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS, SCREEN_PADDING } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 /** A tap dismisses it; otherwise the ride service does after a timeout. */
 export function HeadlightBanner() {

@@ -25,7 +25,7 @@ export function NoticeCard({ icon, accent, title, message, action, testID }: Pro
     <Card testID={testID} style={styles.card}>
       <ScrollView aria-live="polite" contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          <IconBadge icon={icon} accent={accent} />
+          <IconBadge icon={icon} accent={accent} size={44} />
           <AppText role="heading" variant="heading" style={styles.title}>
             {title}
           </AppText>
@@ -41,7 +41,7 @@ export function NoticeCard({ icon, accent, title, message, action, testID }: Pro
 
 const useStyles = createStylesHook(({ scale }) => ({
   card: { flex: 1, gap: scale(8), paddingVertical: scale(12) },
-  content: { flexGrow: 1, justifyContent: 'center', gap: scale(8) },
+  content: { flexGrow: 1, justifyContent: 'center', gap: scale(6) },
   header: { flexDirection: 'row', alignItems: 'center', gap: scale(12) },
   title: { flex: 1 },
 }));

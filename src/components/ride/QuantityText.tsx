@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import type { Quantity } from './rideFormat';
+import { MISSING_VALUE, type Quantity } from './rideFormat';
 
 const MIN_UNIT_SIZE = 15;
 const UNIT_SIZE_RATIO = 0.36;
@@ -25,7 +25,13 @@ export function QuantityText({ quantity, size, color, testID }: Props) {
           key={index}
           style={{ flexDirection: 'row', alignItems: 'baseline', gap: scale(unitSize * 0.2) }}
         >
-          <AppText variant="value" size={size} color={color}>
+          <AppText
+            variant="value"
+            size={size}
+            color={color}
+            // Without spacing, the two hyphens merge into one dash.
+            style={value === MISSING_VALUE && { letterSpacing: scale(size / 12) }}
+          >
             {value}
           </AppText>
           {unit && (

@@ -6,6 +6,7 @@ import { darkColors } from '@/theme/colors';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { TILE_RADIUS } from '@/theme/metrics';
 
+import { QuantityText } from './QuantityText';
 import { getLeanSide, LEAN_ACCENTS } from './leanSide';
 import { useRideFormat } from './useRideFormat';
 import { useRideReading } from './useRideReading';
@@ -17,9 +18,7 @@ function OverlayReading({ value, caption, captionColor }: ReadingProps) {
 
   return (
     <View accessible style={styles.reading}>
-      <AppText variant="value" size={40} color={darkColors.text}>
-        {value}
-      </AppText>
+      <QuantityText quantity={{ value }} size={40} color={darkColors.text} />
       <AppText variant="captionStrong" size={13} color={captionColor}>
         {caption}
       </AppText>

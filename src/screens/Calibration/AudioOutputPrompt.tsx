@@ -20,13 +20,13 @@ export function AudioOutputPrompt() {
       actions={[
         {
           label: t('calibration.audioDevice'),
-          icon: 'speaker',
+
           variant: 'outlined',
           onPress: () => selectOutput('device'),
         },
         {
           label: t('calibration.audioPhone'),
-          icon: 'headset',
+
           onPress: () => selectOutput('phone'),
         },
       ]}

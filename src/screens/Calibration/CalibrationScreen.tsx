@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
 import { PillButton } from '@/components/PillButton';
-import { NoticeCard } from '@/components/ride/NoticeCard';
-import { useIsMoving } from '@/components/ride/useIsMoving';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { NoticeCard } from '@/components/ride/NoticeCard';
+import { useIsMoving } from '@/components/ride/useIsMoving';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';

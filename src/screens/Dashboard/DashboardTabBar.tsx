@@ -5,13 +5,13 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
-import type { TranslationKey } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/TranslatorContext';
+import type { TranslationKey } from '@/i18n/translator';
 import { openMainScreen } from '@/navigation/navigationRef';
 import type { DashboardTabParamList } from '@/navigation/types';
+import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { DASHBOARD_GAP } from './dashboardMetrics';
 

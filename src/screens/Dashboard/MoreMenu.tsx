@@ -7,14 +7,14 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Dialog } from '@/components/Dialog';
 import type { IconName } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
-import { useIsMoving } from '@/components/ride/useIsMoving';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
+import { useIsMoving } from '@/components/ride/useIsMoving';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
+import { useTheme } from '@/theme/ThemeProvider';
 import type { Accent } from '@/theme/colors';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { TILE_RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 type TileProps = Omit<TouchableProps, 'children'> & {
   label: string;
@@ -33,7 +33,7 @@ function MenuTile({ label, icon, accent, ...props }: TileProps) {
       style={[styles.tile, { backgroundColor: colors[accent].tint }]}
     >
       <IconBadge icon={icon} accent={accent} />
-      <AppText variant="strong" isCentered>
+      <AppText variant="strong" size={15} isCentered>
         {label}
       </AppText>
     </Touchable>

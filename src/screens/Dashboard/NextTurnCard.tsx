@@ -6,9 +6,9 @@ import { QuantityText } from '@/components/ride/QuantityText';
 import { useRideFormat } from '@/components/ride/useRideFormat';
 import { useProjectionState } from '@/hooks/useProjectionState';
 import { useTranslator } from '@/i18n/TranslatorContext';
+import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { getManeuverIcon } from './maneuverIcon';
 

@@ -5,8 +5,8 @@ import { Card } from '@/components/Card';
 import { QuantityText } from '@/components/ride/QuantityText';
 import { useDrawingSize } from '@/components/ride/useDrawingSize';
 import type { Stat } from '@/components/ride/useMaximaStats';
-import { createStylesHook } from '@/theme/createStylesHook';
 import { useTheme } from '@/theme/ThemeProvider';
+import { createStylesHook } from '@/theme/createStylesHook';
 import { clamp } from '@/utils/clamp';
 
 /** In a lower card, the value stands beside the label instead of below it. */
@@ -27,9 +27,21 @@ export function StatCard({ label, quantity, accent }: Stat) {
         testID={`stat-${label}`}
         style={[styles.card, isInline && styles.inlineCard]}
       >
-        <AppText variant="label" isSecondary style={isInline && styles.inlineLabel}>
-          {label}
-        </AppText>
+        {isInline ? (
+          <AppText variant="label" isSecondary maxFontSizeMultiplier={1} style={styles.inlineLabel}>
+            {label}
+          </AppText>
+        ) : (
+          <AppText
+            variant="label"
+            isSecondary
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.stackedLabel}
+          >
+            {label}
+          </AppText>
+        )}
         <QuantityText
           quantity={quantity}
           size={isInline ? INLINE_VALUE_SIZE : stackedValueSize}
@@ -50,4 +62,5 @@ const useStyles = createStylesHook(({ scale }) => ({
     borderRadius: scale(18),
   },
   inlineLabel: { flex: 1 },
+  stackedLabel: { maxWidth: '100%' },
 }));

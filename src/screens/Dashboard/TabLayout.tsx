@@ -3,22 +3,21 @@ import { View } from 'react-native';
 
 import { Entrance } from '@/components/Entrance';
 import { IconButton } from '@/components/IconButton';
-import { PillButton, type PillButtonProps } from '@/components/PillButton';
 import type { Stat } from '@/components/ride/useMaximaStats';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { createStylesHook } from '@/theme/createStylesHook';
-import { useTheme } from '@/theme/ThemeProvider';
 
-import { DASHBOARD_GAP } from './dashboardMetrics';
 import { MoreMenu } from './MoreMenu';
 import { NextTurnCard } from './NextTurnCard';
 import { StatCard } from './StatCard';
+import { TabActionButton, type TabAction } from './TabActionButton';
+import { DASHBOARD_GAP } from './dashboardMetrics';
 
 type Props = {
   stats: Stat[];
   /** The tab's own button, beside the two that every tab has. */
-  action: PillButtonProps;
+  action: TabAction;
   /** The instrument. */
   children: ReactNode;
 };
@@ -26,10 +25,8 @@ type Props = {
 export function TabLayout({ stats, action, children }: Props) {
   const { touchLock } = useServices();
   const { t } = useTranslator();
-  const { isCompact, isPortrait } = useTheme();
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const hasRoomForIcon = isPortrait || !isCompact;
 
   return (
     <View style={styles.tab}>
@@ -44,12 +41,7 @@ export function TabLayout({ stats, action, children }: Props) {
           ))}
         </Entrance>
         <View style={styles.actions}>
-          <PillButton
-            variant="outlined"
-            {...action}
-            icon={hasRoomForIcon ? action.icon : undefined}
-            style={styles.action}
-          />
+          <TabActionButton {...action} />
           <IconButton
             icon="water-off"
             label={t('shell.touchLock')}
@@ -72,11 +64,10 @@ export function TabLayout({ stats, action, children }: Props) {
 const useStyles = createStylesHook(({ scale, isCompact, isPortrait }) => ({
   tab: { flex: 1, flexDirection: isPortrait ? 'column' : 'row', gap: scale(isCompact ? 12 : 20) },
   instrument: { flex: 1, gap: scale(4) },
-  panel: { width: isPortrait ? '100%' : scale(isCompact ? 268 : 296), gap: scale(DASHBOARD_GAP) },
+  panel: { width: isPortrait ? '100%' : scale(isCompact ? 274 : 296), gap: scale(DASHBOARD_GAP) },
   stats: {
     gap: scale(DASHBOARD_GAP),
     ...(isPortrait ? { flexDirection: 'row', height: scale(112) } : { flex: 1 }),
   },
   actions: { flexDirection: 'row', gap: scale(DASHBOARD_GAP) },
-  action: { flex: 1, paddingHorizontal: scale(6) },
 }));

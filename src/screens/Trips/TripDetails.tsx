@@ -7,15 +7,39 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
 import { AltitudeChart } from '@/components/ride/AltitudeChart';
 import { QuantityText } from '@/components/ride/QuantityText';
-import { useMaximaStats } from '@/components/ride/useMaximaStats';
+import { useMaximaStats, type Stat } from '@/components/ride/useMaximaStats';
 import { useRideFormat } from '@/components/ride/useRideFormat';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
-import { createStylesHook } from '@/theme/createStylesHook';
 import { useTheme } from '@/theme/ThemeProvider';
+import { createStylesHook } from '@/theme/createStylesHook';
+import { MAX_FONT_SCALE } from '@/theme/metrics';
 import type { Trip } from '@/types/ride';
 
 import { useTripProfile } from './useTripProfile';
+
+function StatColumn({ stats }: { stats: Stat[] }) {
+  const { colors, isCompact } = useTheme();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.column}>
+      {stats.map(({ label, quantity, accent }) => (
+        <View key={label} accessible testID={`stat-${label}`} style={styles.stat}>
+          <AppText
+            variant="caption"
+            size={13}
+            isSecondary
+            maxFontSizeMultiplier={isCompact ? 1 : MAX_FONT_SCALE}
+          >
+            {label}
+          </AppText>
+          <QuantityText quantity={quantity} size={26} color={accent && colors[accent].text} />
+        </View>
+      ))}
+    </View>
+  );
+}
 
 type Props = { trip: Trip };
 
@@ -23,11 +47,15 @@ export function TripDetails({ trip }: Props) {
   const { ride } = useServices();
   const { t, formatDateTime } = useTranslator();
   const { colors, isCompact } = useTheme();
-  const { formatDistance, formatDuration } = useRideFormat();
+  const { formatDistance, formatDuration, formatSpeed } = useRideFormat();
   const styles = useStyles();
   const { speed, lean, gForce, altitude } = useMaximaStats(trip);
   const profile = useTripProfile(trip);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const averageSpeed: Stat = {
+    label: t('trips.averageSpeed'),
+    quantity: formatSpeed(trip.durationS > 0 ? trip.distanceM / trip.durationS : 0),
+  };
   const headlineSize = isCompact ? 38 : 48;
 
   return (
@@ -59,14 +87,10 @@ export function TripDetails({ trip }: Props) {
         )}
       </View>
       <Card style={styles.stats}>
-        {[...speed, ...lean, ...gForce, ...altitude].map(({ label, quantity, accent }) => (
-          <View key={label} accessible testID={`stat-${label}`} style={styles.stat}>
-            <AppText variant="caption" size={13} isSecondary>
-              {label}
-            </AppText>
-            <QuantityText quantity={quantity} size={26} color={accent && colors[accent].text} />
-          </View>
-        ))}
+        <StatColumn stats={[...speed, averageSpeed]} />
+        <StatColumn stats={lean} />
+        <StatColumn stats={gForce} />
+        <StatColumn stats={altitude} />
       </Card>
       {isConfirmingDelete && (
         <ConfirmDialog
@@ -86,6 +110,13 @@ const useStyles = createStylesHook(({ scale }) => ({
   header: { minHeight: scale(72), flexDirection: 'row', alignItems: 'center', gap: scale(8) },
   headline: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: scale(22) },
   chart: { flexGrow: 1, minHeight: scale(96), justifyContent: 'center' },
-  stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: scale(6), paddingVertical: scale(12) },
-  stat: { minWidth: '25%', alignItems: 'flex-start', paddingEnd: scale(10) },
+  stats: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: scale(8),
+    paddingVertical: scale(12),
+  },
+  column: { gap: scale(6) },
+  stat: { alignItems: 'flex-start' },
 }));

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { useRideFormat } from '@/components/ride/useRideFormat';
 import { Touchable } from '@/components/Touchable';
+import { useRideFormat } from '@/components/ride/useRideFormat';
 import { useTranslator } from '@/i18n/TranslatorContext';
+import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 import type { Trip } from '@/types/ride';
 
 type Props = { trip: Trip; isSelected: boolean; onPress(): void };

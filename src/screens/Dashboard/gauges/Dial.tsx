@@ -7,12 +7,23 @@ import { AnimatedPath } from '@/components/ride/AnimatedPath';
 import { Drawing, ScaleLabel } from '@/components/ride/Drawing';
 import { useDrawingSize } from '@/components/ride/useDrawingSize';
 import { useTranslator } from '@/i18n/TranslatorContext';
-import type { Accent } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
+import type { Accent } from '@/theme/colors';
 
 import { MIN_LIVE_VALUE_SIZE } from '../dashboardMetrics';
 
-import { fitDial, getArcPath, getDialPoint, getRadialPath, TRACK_WIDTH } from './dialGeometry';
+import {
+  fitDial,
+  getArcPath,
+  getDialPoint,
+  getRadialPath,
+  MIN_LABELLED_DEPTH,
+  TRACK_WIDTH,
+  type DialCircle,
+} from './dialGeometry';
+
+const LABEL_INSET = 42;
+const EMPTY_PATH = 'M0 0';
 
 export type DialScale = {
   minimum: number;
@@ -22,7 +33,7 @@ export type DialScale = {
   halfSweepDeg: number;
   /** From the top of the track to the bottom of the readout, in radii. */
   depthRatio: number;
-  /** The font size of the readout, in radii. */
+  /** The font size of the readout, relative to the radius at which the labels stand. */
   readoutRatio: number;
 };
 
@@ -31,7 +42,7 @@ type Props = {
   /** The arc runs from 0 to this value. */
   liveValue: SharedValue<number>;
   accent: Accent;
-  /** The accent of the arc below 0. */
+  /** The accent of the arc below 0, if the scale has negative values. */
   negativeAccent?: Accent;
   /** A marker at 0 is not drawn. */
   markers: { value: number; accent: Accent }[];
@@ -43,21 +54,39 @@ function getAngleDeg({ minimum, maximum, halfSweepDeg }: DialScale, value: numbe
   return (2 * clamp((value - minimum) / (maximum - minimum), 0, 1) - 1) * halfSweepDeg;
 }
 
+type LiveArcProps = Pick<Props, 'dialScale' | 'liveValue' | 'accent'> & {
+  circle: DialCircle;
+  isNegative?: boolean;
+};
+
+/** Draws the values of one sign only, so that its colour does not have to be animated. */
+function LiveArc({ circle, dialScale, liveValue, accent, isNegative = false }: LiveArcProps) {
+  const { colors } = useTheme();
+  const animatedProps = useAnimatedProps(() => {
+    const value = liveValue.get();
+    const isVisible = isNegative ? value < 0 : value >= 0;
+    return {
+      d: isVisible
+        ? getArcPath(circle, getAngleDeg(dialScale, 0), getAngleDeg(dialScale, value))
+        : EMPTY_PATH,
+    };
+  });
+
+  return (
+    <AnimatedPath testID="dial-arc" stroke={colors[accent].solid} animatedProps={animatedProps} />
+  );
+}
+
 /** A round gauge that fills its parent. Its arc follows `liveValue` on the UI thread. */
 export function Dial(props: Props) {
-  const { dialScale, liveValue, accent, negativeAccent = accent, markers, renderReadout } = props;
+  const { dialScale, liveValue, accent, negativeAccent, markers, renderReadout } = props;
   const { minimum, maximum, labelStep, ticksPerLabel, halfSweepDeg, depthRatio } = dialScale;
   const { formatNumber } = useTranslator();
   const { colors, scale } = useTheme();
   const { size, onLayout } = useDrawingSize();
-  const circle = fitDial(size, halfSweepDeg, depthRatio);
-
-  const positiveColor = colors[accent].solid;
-  const negativeColor = colors[negativeAccent].solid;
-  const arcProps = useAnimatedProps(() => ({
-    d: getArcPath(circle, getAngleDeg(dialScale, 0), getAngleDeg(dialScale, liveValue.get())),
-    stroke: liveValue.get() < 0 ? negativeColor : positiveColor,
-  }));
+  const { circle, depth, bottomMargin } = fitDial(size, halfSweepDeg, depthRatio);
+  const readoutSize = (circle.radius - LABEL_INSET) * dialScale.readoutRatio;
+  const arcProps = { circle, dialScale, liveValue };
 
   const tickStep = labelStep / ticksPerLabel;
   const ticks = Array.from(
@@ -67,18 +96,18 @@ export function Dial(props: Props) {
       return {
         value,
         angleDeg: getAngleDeg(dialScale, value),
-        hasLabel: index % ticksPerLabel === 0,
+        isMajor: index % ticksPerLabel === 0,
       };
     },
   );
-  const readoutBottom = size.height - circle.centerY - circle.radius * (depthRatio - 1);
 
   return (
     <View onLayout={onLayout} style={styles.dial}>
       <Drawing size={size}>
         <G fill="none" strokeLinecap="round" strokeWidth={TRACK_WIDTH}>
           <Path d={getArcPath(circle, -halfSweepDeg, halfSweepDeg)} stroke={colors.border} />
-          <AnimatedPath testID="dial-arc" animatedProps={arcProps} />
+          <LiveArc {...arcProps} accent={accent} />
+          {negativeAccent && <LiveArc {...arcProps} accent={negativeAccent} isNegative />}
           {markers.map(
             (marker) =>
               marker.value !== 0 && (
@@ -92,18 +121,18 @@ export function Dial(props: Props) {
               ),
           )}
         </G>
-        {ticks.map(({ value, angleDeg, hasLabel }) => {
-          const labelPoint = getDialPoint(circle, angleDeg, 42);
+        {ticks.map(({ value, angleDeg, isMajor }) => {
+          const labelPoint = getDialPoint(circle, angleDeg, LABEL_INSET);
           return (
             <G key={value}>
               <Path
-                d={getRadialPath(circle, angleDeg, 16, hasLabel ? 25 : 20)}
+                d={getRadialPath(circle, angleDeg, 16, isMajor ? 25 : 20)}
                 stroke={colors.secondaryText}
-                strokeWidth={hasLabel ? 2.5 : 1.5}
-                strokeOpacity={hasLabel ? 1 : 0.6}
+                strokeWidth={isMajor ? 2.5 : 1.5}
+                strokeOpacity={isMajor ? 1 : 0.6}
                 strokeLinecap="round"
               />
-              {hasLabel && (
+              {isMajor && depth >= MIN_LABELLED_DEPTH && (
                 <ScaleLabel x={labelPoint.x} y={labelPoint.y + 5}>
                   {formatNumber(Math.abs(value))}
                 </ScaleLabel>
@@ -112,8 +141,8 @@ export function Dial(props: Props) {
           );
         })}
       </Drawing>
-      <View style={[styles.readout, { bottom: scale(readoutBottom) }]}>
-        {renderReadout(Math.max(MIN_LIVE_VALUE_SIZE, circle.radius * dialScale.readoutRatio))}
+      <View style={[styles.readout, { bottom: scale(bottomMargin) }]}>
+        {renderReadout(Math.max(MIN_LIVE_VALUE_SIZE, readoutSize))}
       </View>
     </View>
   );

@@ -10,8 +10,8 @@ import { useDrawingSize } from '@/components/ride/useDrawingSize';
 import { useRideFormat } from '@/components/ride/useRideFormat';
 import { useRideReading } from '@/components/ride/useRideReading';
 import { useTranslator } from '@/i18n/TranslatorContext';
-import { createStylesHook } from '@/theme/createStylesHook';
 import { useTheme } from '@/theme/ThemeProvider';
+import { createStylesHook } from '@/theme/createStylesHook';
 
 import { MIN_LIVE_VALUE_SIZE } from '../dashboardMetrics';
 
@@ -21,13 +21,18 @@ const RANGE_G = 1.2;
 const SCALE_VALUES_G = [-1, -0.5, 0, 0.5, 1];
 /** Smaller values are vibration, and would make the direction labels flicker. */
 const MIN_DIRECTED_G = 0.05;
-const BAR = { areaHeight: 64, centerY: 22, thickness: 24 };
+const BAR = { areaHeight: 60, centerY: 20, thickness: 24 };
 /** The bar and the direction labels at the largest font scale. */
 const BELOW_READOUT_HEIGHT = 96;
 
 function getBarX(barWidth: number, forceG: number): number {
   'worklet';
   return barWidth / 2 + ((barWidth - BAR.thickness) / 2) * clamp(forceG / RANGE_G, -1, 1);
+}
+
+function getFillPath(barWidth: number, forceG: number): string {
+  'worklet';
+  return `M${getBarX(barWidth, 0)} ${BAR.centerY}H${getBarX(barWidth, forceG)}`;
 }
 
 function GForceReadout({ fontSize }: { fontSize: number }) {
@@ -42,23 +47,25 @@ function DirectionLabels() {
   const styles = useStyles();
   const isBraking = useRideReading((readings) => readings.longitudinalG <= -MIN_DIRECTED_G);
   const isAccelerating = useRideReading((readings) => readings.longitudinalG >= MIN_DIRECTED_G);
+  const directions = [
+    { label: t('dashboard.braking'), isActive: isBraking, color: colors.red.text },
+    { label: t('dashboard.accelerating'), isActive: isAccelerating, color: colors.green.text },
+  ];
 
   return (
     <View style={[styles.directions, { direction: 'ltr' }]}>
-      <AppText
-        variant="strong"
-        aria-selected={isBraking}
-        color={isBraking ? colors.red.text : colors.secondaryText}
-      >
-        {t('dashboard.braking')}
-      </AppText>
-      <AppText
-        variant="strong"
-        aria-selected={isAccelerating}
-        color={isAccelerating ? colors.green.text : colors.secondaryText}
-      >
-        {t('dashboard.accelerating')}
-      </AppText>
+      {directions.map(({ label, isActive, color }) => (
+        <AppText
+          key={label}
+          variant="strong"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          color={isActive ? color : colors.secondaryText}
+          style={styles.direction}
+        >
+          {label}
+        </AppText>
+      ))}
     </View>
   );
 }
@@ -75,9 +82,12 @@ export function GForceGauge({ maxAccelG, maxBrakeG }: Props) {
 
   const brakingColor = colors.red.solid;
   const acceleratingColor = colors.green.solid;
-  const barProps = useAnimatedProps(() => ({
-    d: `M${width / 2} ${BAR.centerY}H${getBarX(width, liveForceG.get())}`,
-    stroke: liveForceG.get() < 0 ? brakingColor : acceleratingColor,
+
+  const brakingProps = useAnimatedProps(() => ({
+    d: getFillPath(width, Math.min(liveForceG.get(), 0)),
+  }));
+  const acceleratingProps = useAnimatedProps(() => ({
+    d: getFillPath(width, Math.max(liveForceG.get(), 0)),
   }));
   const getMarkerPath = (forceG: number) => `M${getBarX(width, forceG)} ${BAR.centerY - 17}v34`;
   const fontSize = Math.min(width * 0.34, (size.height - BELOW_READOUT_HEIGHT) * 0.9);
@@ -93,7 +103,16 @@ export function GForceGauge({ maxAccelG, maxBrakeG }: Props) {
             strokeWidth={BAR.thickness}
             strokeLinecap="round"
           />
-          <AnimatedPath testID="g-force-bar" animatedProps={barProps} strokeWidth={BAR.thickness} />
+          <AnimatedPath
+            animatedProps={brakingProps}
+            stroke={brakingColor}
+            strokeWidth={BAR.thickness}
+          />
+          <AnimatedPath
+            animatedProps={acceleratingProps}
+            stroke={acceleratingColor}
+            strokeWidth={BAR.thickness}
+          />
           <G strokeWidth={5} strokeLinecap="round">
             {maxBrakeG > 0 && (
               <Path testID="maximum-marker" d={getMarkerPath(-maxBrakeG)} stroke={brakingColor} />
@@ -126,6 +145,8 @@ const useStyles = createStylesHook(({ scale }) => ({
     alignSelf: 'stretch',
     flexDirection: 'row',
     justifyContent: 'space-between',
+    gap: scale(12),
     paddingHorizontal: scale(8),
   },
+  direction: { flexShrink: 1 },
 }));

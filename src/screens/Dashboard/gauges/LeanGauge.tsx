@@ -1,4 +1,5 @@
 import { AppText } from '@/components/AppText';
+import { QuantityText } from '@/components/ride/QuantityText';
 import { getLeanSide, LEAN_ACCENTS } from '@/components/ride/leanSide';
 import { useRideFormat } from '@/components/ride/useRideFormat';
 import { useRideReading } from '@/components/ride/useRideReading';
@@ -15,7 +16,7 @@ const LEAN_SCALE: DialScale = {
   ticksPerLabel: 3,
   halfSweepDeg: 72,
   depthRatio: 1.12,
-  readoutRatio: 0.58,
+  readoutRatio: 0.7,
 };
 
 function LeanReadout({ fontSize }: { fontSize: number }) {
@@ -27,9 +28,7 @@ function LeanReadout({ fontSize }: { fontSize: number }) {
 
   return (
     <>
-      <AppText testID="live-lean" variant="liveValue" size={fontSize} style={{ direction: 'ltr' }}>
-        {formatLean(leanDeg).value}
-      </AppText>
+      <QuantityText testID="live-lean" quantity={formatLean(leanDeg)} size={fontSize} />
       <AppText
         variant="strong"
         size={18}

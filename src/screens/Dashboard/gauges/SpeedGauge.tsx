@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
+import { QuantityText } from '@/components/ride/QuantityText';
 import { convertSpeed } from '@/components/ride/units';
 import { useRideFormat } from '@/components/ride/useRideFormat';
 import { useRideReading } from '@/components/ride/useRideReading';
@@ -24,7 +25,7 @@ const SPEED_RANGES = {
   },
 };
 
-const DIAL_SHAPE = { minimum: 0, halfSweepDeg: 108, depthRatio: 1.4, readoutRatio: 0.76 };
+const DIAL_SHAPE = { minimum: 0, halfSweepDeg: 108, depthRatio: 1.4, readoutRatio: 0.95 };
 
 function SpeedReadout({ fontSize }: { fontSize: number }) {
   const { formatSpeed } = useRideFormat();
@@ -32,9 +33,7 @@ function SpeedReadout({ fontSize }: { fontSize: number }) {
 
   return (
     <>
-      <AppText testID="live-speed" variant="liveValue" size={fontSize}>
-        {value}
-      </AppText>
+      <QuantityText testID="live-speed" quantity={{ value }} size={fontSize} />
       <AppText variant="strong" size={18} isSecondary>
         {unit}
       </AppText>

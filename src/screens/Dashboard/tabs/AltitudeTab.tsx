@@ -9,10 +9,10 @@ import { useRideReading } from '@/components/ride/useRideReading';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 
-import { getReadoutSize } from '../dashboardMetrics';
 import { LocationGate } from '../LocationGate';
 import { StatusLine } from '../StatusLine';
 import { TabLayout } from '../TabLayout';
+import { getReadoutSize } from '../dashboardMetrics';
 import { useMaximaGroup } from '../useMaximaGroup';
 
 function AltitudeInstrument() {

@@ -1,6 +1,6 @@
-import { GForceGauge } from '../gauges/GForceGauge';
 import { MotionStatusNotice } from '../MotionStatusNotice';
 import { TabLayout } from '../TabLayout';
+import { GForceGauge } from '../gauges/GForceGauge';
 import { useMaximaGroup } from '../useMaximaGroup';
 
 export function GForceTab() {

@@ -1,6 +1,6 @@
-import { LeanGauge } from '../gauges/LeanGauge';
 import { MotionStatusNotice } from '../MotionStatusNotice';
 import { TabLayout } from '../TabLayout';
+import { LeanGauge } from '../gauges/LeanGauge';
 import { useMaximaGroup } from '../useMaximaGroup';
 
 export function LeanTab() {

@@ -4,9 +4,9 @@ import { useRideFormat } from '@/components/ride/useRideFormat';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 
-import { SpeedGauge } from '../gauges/SpeedGauge';
 import { LocationGate } from '../LocationGate';
 import { TabLayout } from '../TabLayout';
+import { SpeedGauge } from '../gauges/SpeedGauge';
 import { useMaximaGroup } from '../useMaximaGroup';
 
 export function SpeedTab() {

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
-import type { PillButtonProps } from '@/components/PillButton';
+import { StatusMessage } from '@/components/StatusMessage';
 import { MISSING_VALUE, type Quantity } from '@/components/ride/rideFormat';
 import { useRideFormat } from '@/components/ride/useRideFormat';
-import { StatusMessage } from '@/components/StatusMessage';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import type { SunState } from '@/types/ride';
 
-import { SunsetCountdown } from '../gauges/SunsetCountdown';
 import { LocationGate } from '../LocationGate';
+import type { TabAction } from '../TabActionButton';
 import { TabLayout } from '../TabLayout';
+import { SunsetCountdown } from '../gauges/SunsetCountdown';
 
 function SunInstrument({ sun }: { sun: SunState }) {
   const { t } = useTranslator();
@@ -53,14 +53,14 @@ export function SunsetTab() {
     return { value: digits, unit: dayPeriod ?? undefined };
   }
 
-  const stats = (['sunset', 'sunrise'] as const).map((event) => ({
+  const stats = (['sunrise', 'sunset'] as const).map((event) => ({
     label: t(`dashboard.sun.${event}`),
     quantity: formatEventTime(event),
   }));
 
   // This tab has no maxima to reset, so its button leads to the reminder's setting.
   const duration = formatText({ value: formatNumber(reminderMin), unit: t('units.minute') });
-  const reminderAction: PillButtonProps = {
+  const reminderAction: TabAction = {
     label: duration,
     'aria-label': t('dashboard.sun.reminder', { duration }),
     icon: 'car-light-dimmed',
