@@ -117,7 +117,7 @@ export function FirstRunScreen() {
 const useStyles = createStylesHook(({ scale }) => ({
   screen: { flexDirection: 'row', gap: scale(20) },
   noticeColumn: { flex: 4, gap: scale(12) },
-  grantColumn: { flex: 5 },
+  grantColumn: { flexGrow: 5, flexBasis: 0 },
   scrollContent: { flexGrow: 1, justifyContent: 'center', gap: scale(24) },
   notice: { gap: scale(10) },
   grants: { gap: scale(8) },

@@ -5,6 +5,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { openMainScreen } from '@/navigation/navigationRef';
 import { ERROR_REMEDIES } from '@/services/connection/errorRemedies';
+import { useTheme } from '@/theme/ThemeProvider';
 import type { PairingState } from '@/types/pairing';
 
 import { useIsPermissionBlocked } from './useIsPermissionBlocked';
@@ -16,6 +17,7 @@ export function PairingActions({ state, isLocked, onLeave }: Props) {
   const { step, errorCode, notice } = state;
   const { pairing } = useServices();
   const { t } = useTranslator();
+  const { isCompact } = useTheme();
   const remedyAction = useRemedyAction(errorCode);
   const isBlocked = useIsPermissionBlocked(errorCode);
 
@@ -81,7 +83,10 @@ export function PairingActions({ state, isLocked, onLeave }: Props) {
     ];
   }
 
-  const actions = getActions();
+  // Without their icons, two buttons still share a row on a narrow screen.
+  const actions = getActions().map((action) =>
+    isCompact ? { ...action, icon: undefined } : action,
+  );
   const onlyAction = actions.length === 1 ? actions[0] : undefined;
   // A single button spans the card above it.
   return onlyAction ? <PillButton {...onlyAction} /> : <ButtonRow actions={actions} />;
