@@ -163,8 +163,7 @@ function generateLicenses() {
     text: readText('LICENSE'),
   });
   const json = JSON.stringify({ app, thirdParty: entries.map(compactEntry), paragraphs });
-  writeFileSync(path.join(ROOT_DIRECTORY, OUTPUT_PATH), json);
-  runTool('prettier', '--write', OUTPUT_PATH);
+  writeFileSync(path.join(ROOT_DIRECTORY, OUTPUT_PATH), `${json}\n`);
   console.log(`Wrote ${entries.length} licences (${json.length} characters) to ${OUTPUT_PATH}.`);
 }
 
