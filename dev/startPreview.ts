@@ -1,11 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CommonActions } from '@react-navigation/native';
 import { Dimensions } from 'react-native';
 
 import { getActiveScreenName, navigationRef } from '@/navigation/navigationRef';
 import { createAppServices, type AppServices } from '@/services/createAppServices';
 import { selectHasSession } from '@/store/connectionStore';
 
-import { clickControls, isBrowser, loadFonts, markPageReady, waitUntil } from './browser/page';
+import {
+  clickControls,
+  isBrowser,
+  loadFonts,
+  exposePreviewControls,
+  waitUntil,
+} from './browser/page';
 import { attachRemoteKeys } from './browser/remoteKeys';
 import { createFakeDevice, type FakeDevice } from './fakes/fakeDevice';
 import { createRealTimeClock } from './fakes/realTimeClock';
@@ -21,7 +28,8 @@ async function runScenario(scenario: Scenario, services: AppServices, device: Fa
     await waitUntil(() => selectHasSession(services.connection.store.getState()));
     navigationRef.resetRoot({ routes: [{ name: 'Home' }] });
   }
-  if (scenario.route) navigationRef.navigate(scenario.route as never);
+  if (scenario.route)
+    navigationRef.dispatch(CommonActions.navigate(scenario.route.name, scenario.route.params));
   await scenario.run?.({ services, device, waitUntil });
   if (isBrowser) await clickControls(scenario.press ?? []);
 }
@@ -39,7 +47,8 @@ function rideOnRidingScreens({ ride }: FakeDevice) {
 export async function startPreview(): Promise<AppServices> {
   const { scenario, theme, language } = await readScenarioOptions(scenarios);
   const startEpochMs = scenario && Date.parse(scenario.startTime ?? SCENARIO_START_TIME);
-  const device = createFakeDevice(createRealTimeClock(startEpochMs));
+  const clock = createRealTimeClock(startEpochMs);
+  const device = createFakeDevice(clock);
 
   const { width, height, scale } = Dimensions.get('window');
   device.display.screenSizePx = {
@@ -63,7 +72,13 @@ export async function startPreview(): Promise<AppServices> {
   void waitUntil(() => !device.display.isSplashVisible).then(async () => {
     if (scenario) await runScenario(scenario, services, device);
     else rideOnRidingScreens(device);
-    if (isBrowser) markPageReady(scenarios.map(({ name }) => name));
+    if (isBrowser) {
+      exposePreviewControls({
+        scenarioNames: scenarios.map(({ name }) => name),
+        setLanguage: (code) => services.settingsStore.setState({ language: code }),
+        pauseClock: clock.pause,
+      });
+    }
   });
   return services;
 }

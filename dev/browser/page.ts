@@ -2,6 +2,8 @@ import { Asset } from 'expo-asset';
 
 import { TEXT_FONT_FAMILY, VALUE_FONT_FAMILY } from '@/theme/metrics';
 
+import type { PreviewControls } from './previewControls';
+
 const POLL_INTERVAL_MS = 20;
 
 const FONTS = [
@@ -56,7 +58,7 @@ export async function clickControls(testIds: readonly string[]) {
   }
 }
 
-/** Tells the screenshot and end-to-end runners that the scenario is showing, and which others exist. */
-export function markPageReady(scenarioNames: readonly string[]) {
-  document.documentElement.dataset.scenarios = scenarioNames.join(',');
+/** Tells the screenshot and end-to-end runners that the scenario is showing. */
+export function exposePreviewControls(controls: PreviewControls) {
+  window.preview = controls;
 }

@@ -1,46 +1,24 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
-import { chromium, type Browser, type Page } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 
 import { emulateAndroidText } from './emulateAndroidText';
+import type { Appearance } from './previewApps';
 
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The first load also bundles the app. */
+const LOAD_TIMEOUT_MS = 300_000;
 const READY_TIMEOUT_MS = 90_000;
-
-export type PageOptions = {
-  scenario: string;
-  theme: 'light' | 'dark';
-  width: number;
-  height: number;
-  language: string;
-  fontScale: number;
-};
-
-function findChromium() {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = directories.flatMap((directory: string) =>
-    BROWSER_NAMES.map((name) => path.join(directory, name)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath) {
-    throw new Error(
-      'Chromium was not found on PATH. Install it, or set CHROMIUM_PATH to its executable.',
-    );
-  }
-  return executablePath;
-}
-
-export function launchChromium() {
-  return chromium.launch({ executablePath: findChromium() });
-}
+/** Lets sensor filters and gauges reach their values. */
+const SETTLE_DURATION_MS = 500;
 
 /** Opens a scenario. `problems` collects console errors and requests that leave `serverUrl`. */
-export async function openScenario(browser: Browser, serverUrl: string, options: PageOptions) {
-  const { scenario, theme, width, height, language, fontScale } = options;
+export async function openScenario(
+  browser: Browser,
+  serverUrl: string,
+  scenarioName: string,
+  appearance: Appearance,
+) {
   const page = await browser.newPage({
-    viewport: { width, height },
-    colorScheme: theme,
+    viewport: appearance,
+    colorScheme: appearance.theme,
     reducedMotion: 'reduce',
     timezoneId: 'Europe/Berlin',
   });
@@ -56,26 +34,41 @@ export async function openScenario(browser: Browser, serverUrl: string, options:
       return route.abort();
     },
   );
-
   // tsx wraps named functions in this helper, which the functions passed to `evaluate` then need.
   await page.addInitScript('globalThis.__name = (target) => target;');
-  await page.goto(`${serverUrl}/?${new URLSearchParams({ scenario, theme, language })}`, {
-    timeout: READY_TIMEOUT_MS,
-  });
-  await page
-    .waitForSelector('html[data-scenarios]', { state: 'attached', timeout: READY_TIMEOUT_MS })
-    .catch(async () => {
-      await page.close();
-      throw new Error(`Scenario "${scenario}" did not become ready. ${problems.join(' ')}`);
-    });
-  await settlePage(page, fontScale);
+
+  const query = new URLSearchParams({ scenario: scenarioName, language: appearance.language });
+  try {
+    await page.goto(`${serverUrl}/?${query}`, { timeout: LOAD_TIMEOUT_MS });
+    await page.waitForFunction(() => window.preview, null, { timeout: READY_TIMEOUT_MS });
+  } catch (cause) {
+    await page.close();
+    throw new Error(`Scenario "${scenarioName}" did not load. ${problems.join(' ')}`, { cause });
+  }
   return { page, problems };
 }
 
-const ANIMATION_DURATION_MS = 500;
+export async function pauseScenario(page: Page) {
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await page.evaluate(() => window.preview?.pauseClock());
+}
 
-export async function settlePage(page: Page, fontScale: number) {
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.evaluate(() => document.fonts.ready);
-  await page.evaluate(emulateAndroidText, fontScale);
+async function waitForLayout(page: Page) {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    // `onLayout` reports after one frame and a timeout, and its result renders in the next frame.
+    for (let frameCount = 0; frameCount < 4; frameCount += 1)
+      await new Promise(requestAnimationFrame);
+  });
+}
+
+export async function applyAppearance(page: Page, appearance: Appearance) {
+  await page.setViewportSize(appearance);
+  await page.emulateMedia({ colorScheme: appearance.theme });
+  await page.evaluate((language) => window.preview?.setLanguage(language), appearance.language);
+  // Twice: larger text changes the layout, and a screen can respond with other sizes.
+  for (let pass = 0; pass < 2; pass += 1) {
+    await waitForLayout(page);
+    await page.evaluate(emulateAndroidText, appearance.fontScale);
+  }
 }

@@ -1,14 +1,23 @@
 import type { Clock } from '@/types/clock';
 
+/** After `pause`, time stands still and no timeout fires. */
+export type RealTimeClock = Clock & { pause(): void };
+
 /** A clock on JavaScript timers whose wall time starts at `startEpochMs`. */
-export function createRealTimeClock(startEpochMs = Date.now()): Clock {
-  const epochOffsetMs = startEpochMs - Date.now();
+export function createRealTimeClock(startEpochMs = Date.now()): RealTimeClock {
+  const startMonotonicMs = performance.now();
+  let pausedAtMs: number | undefined;
+  const getMonotonicMs = () => pausedAtMs ?? performance.now();
+
   return {
-    getEpochMs: () => Date.now() + epochOffsetMs,
-    getMonotonicMs: () => performance.now(),
+    getEpochMs: () => Math.round(startEpochMs + getMonotonicMs() - startMonotonicMs),
+    getMonotonicMs,
     startTimeout(delayMs, onTimeout) {
-      const timeoutId = setTimeout(onTimeout, delayMs);
+      const timeoutId = setTimeout(() => pausedAtMs === undefined && onTimeout(), delayMs);
       return () => clearTimeout(timeoutId);
+    },
+    pause() {
+      pausedAtMs = performance.now();
     },
   };
 }

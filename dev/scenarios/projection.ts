@@ -11,7 +11,7 @@ export const projectionScenarios: Scenario[] = [
     route,
     isConnected: true,
     settings: { rideOverlay: true, projectionNight: 'on' },
-    prepare: ({ ride }) => ride.setRide({ speedKmh: 87, leanDeg: 28 }),
+    prepare: ({ ride }) => ride.setRide({ speedKmh: 40, leanDeg: 24 }),
   },
   {
     name: 'projection-touch-lock',
