@@ -29,7 +29,7 @@ export async function renderApp(setup: DeviceSetup = {}) {
   }
 
   async function navigate(route) {
-    act(() => navigationRef.navigate(route));
+    act(() => navigationRef.navigate(route.name, route.params));
     await advanceBy(0);
   }
 

@@ -1,10 +1,10 @@
 import { Text, type TextProps } from 'react-native';
 
-import type { LanguageCode } from '@/i18n/languages';
 import { useTranslator } from '@/i18n/TranslatorContext';
+import type { LanguageCode } from '@/i18n/languages';
+import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { MAX_FONT_SCALE, TEXT_FONT_FAMILY, VALUE_FONT_FAMILY } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 const TEXT_VARIANTS = {
   title: { size: 26, weight: '900' },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import type { Accent } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
+import type { Accent } from '@/theme/colors';
 
 import { Icon, type IconName } from './Icon';
 

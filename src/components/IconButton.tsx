@@ -1,7 +1,7 @@
+import { useTheme } from '@/theme/ThemeProvider';
 import type { Accent } from '@/theme/colors';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';

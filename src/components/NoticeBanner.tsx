@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
+import { useTheme } from '@/theme/ThemeProvider';
 import type { Accent } from '@/theme/colors';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { TILE_RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';

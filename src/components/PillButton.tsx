@@ -1,6 +1,6 @@
+import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { TOUCH_TARGET_SIZE } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';

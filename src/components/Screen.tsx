@@ -1,8 +1,8 @@
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_PADDING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
+import { SCREEN_PADDING } from '@/theme/metrics';
 
 type Props = ViewProps & { verticalPadding?: number };
 

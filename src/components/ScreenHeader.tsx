@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTranslator } from '@/i18n/TranslatorContext';
-import { createStylesHook } from '@/theme/createStylesHook';
 import { useTheme } from '@/theme/ThemeProvider';
+import { createStylesHook } from '@/theme/createStylesHook';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

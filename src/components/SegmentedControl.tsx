@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';

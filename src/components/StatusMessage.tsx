@@ -1,8 +1,8 @@
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
+import { useTheme } from '@/theme/ThemeProvider';
 import type { Accent } from '@/theme/colors';
 import { createStylesHook } from '@/theme/createStylesHook';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS, MAX_FONT_SCALE, TEXT_FONT_FAMILY, TOUCH_TARGET_SIZE } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { AppText } from './AppText';
 

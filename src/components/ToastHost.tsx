@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -8,7 +8,7 @@ const VISIBILITY_MS = 5000;
 
 const toastConfig: ToastConfig = {
   notice: ({ props }) => (
-    <View style={{ maxWidth: '90%' }}>
+    <View style={styles.toast}>
       <NoticeBanner {...(props as Notice)} />
     </View>
   ),
@@ -24,5 +24,15 @@ export function showErrorToast(message: string) {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + 12} />;
+  return (
+    <View style={styles.host}>
+      <Toast config={toastConfig} topOffset={insets.top + 12} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  // A toast must not take a touch that is meant for the control below it.
+  host: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
+  toast: { maxWidth: '90%' },
+});

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import type { Translator } from '@/i18n/translator';
 import { TranslatorContext } from '@/i18n/TranslatorContext';
+import type { Translator } from '@/i18n/translator';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 type Props = { isDark: boolean; translator: Translator; children: ReactNode };

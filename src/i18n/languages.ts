@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- `require` evaluates a locale on first use. */
 import type { Dict } from 'i18n-js';
 
 type Language = { nativeName: string; loadMessages(): Dict };

@@ -25,7 +25,7 @@ export type RootStackParamList = {
   Settings: { section: SettingsSection } | undefined;
   Language: undefined;
   KeyTest: undefined;
-  Licenses: undefined;
+  Licenses: { name: string } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { HeadlightBanner } from '@/components/ride/HeadlightBanner';
 import { ToastHost } from '@/components/ToastHost';
+import { HeadlightBanner } from '@/components/ride/HeadlightBanner';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { TouchLockOverlay } from './TouchLockOverlay';
-import { useWarningToasts } from './useWarningToasts';
+import { WarningToasts } from './WarningToasts';
 
 type Props = { children: ReactNode };
 
@@ -20,7 +20,6 @@ export function AppShell({ children }: Props) {
   const { t } = useTranslator();
   const { isDark, colors } = useTheme();
   const isTouchLocked = useStore(touchLock.store, (state) => state.isLocked);
-  useWarningToasts();
 
   useEffect(() => {
     device.display.setWindowTheme({ isDark, backgroundColor: colors.background });
@@ -40,6 +39,7 @@ export function AppShell({ children }: Props) {
         {children}
         <HeadlightBanner />
         <ToastHost />
+        <WarningToasts />
       </View>
       {isTouchLocked && <TouchLockOverlay />}
     </ErrorBoundary>

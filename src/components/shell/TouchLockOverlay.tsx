@@ -13,9 +13,9 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
+import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { TOUCH_TARGET_SIZE } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 export const UNLOCK_HOLD_MS = 1500;
 const HINT_DURATION_MS = 4000;

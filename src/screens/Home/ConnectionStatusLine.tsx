@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import type { ConnectionSummary } from '@/hooks/useConnectionSummary';
 import { useTranslator } from '@/i18n/TranslatorContext';
-import { createStylesHook } from '@/theme/createStylesHook';
 import { useTheme } from '@/theme/ThemeProvider';
+import { createStylesHook } from '@/theme/createStylesHook';
 
 type Props = { status: ConnectionSummary['status']; phoneName?: string };
 

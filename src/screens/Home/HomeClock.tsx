@@ -1,24 +1,33 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useEpochMs } from '@/hooks/useEpochMs';
 import { useTranslator } from '@/i18n/TranslatorContext';
-import { createStylesHook } from '@/theme/createStylesHook';
 import { useTheme } from '@/theme/ThemeProvider';
+import { createStylesHook } from '@/theme/createStylesHook';
+
+import { WarningIcons } from './WarningIcons';
 
 const MINUTE_MS = 60_000;
+const TALL_SCREEN_HEIGHT = 440;
 
 export function HomeClock() {
   const { formatTimeParts, formatDate } = useTranslator();
-  const { isCompact } = useTheme();
+  const { isCompact, scale } = useTheme();
+  const { height } = useWindowDimensions();
   const styles = useStyles();
   const epochMs = useEpochMs(MINUTE_MS);
   const { digits, dayPeriod } = formatTimeParts(epochMs);
 
+  function getClockSize() {
+    if (isCompact) return 88;
+    return height >= scale(TALL_SCREEN_HEIGHT) ? 124 : 100;
+  }
+
   return (
     <View style={styles.clock}>
       <View style={styles.time}>
-        <AppText variant="liveValue" size={isCompact ? 88 : 100}>
+        <AppText variant="liveValue" size={getClockSize()}>
           {digits}
         </AppText>
         {dayPeriod && (
@@ -27,12 +36,19 @@ export function HomeClock() {
           </AppText>
         )}
       </View>
-      <AppText isSecondary>{formatDate(epochMs)}</AppText>
+      <View style={styles.dateLine}>
+        <AppText isSecondary style={styles.date}>
+          {formatDate(epochMs)}
+        </AppText>
+        <WarningIcons />
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ scale }) => ({
   clock: { flexGrow: 1, alignItems: 'flex-start' },
+  dateLine: { flexDirection: 'row', alignItems: 'center', gap: scale(8), maxWidth: '100%' },
+  date: { flexShrink: 1 },
   time: { flexDirection: 'row', alignItems: 'baseline', gap: scale(6) },
 }));

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 import { useConnectionSummary } from '@/hooks/useConnectionSummary';

@@ -6,9 +6,9 @@ import { IconBadge } from '@/components/IconBadge';
 import { Touchable } from '@/components/Touchable';
 import type { ConnectionSummary } from '@/hooks/useConnectionSummary';
 import { useTranslator } from '@/i18n/TranslatorContext';
+import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { ConnectionStatusLine } from './ConnectionStatusLine';
 

@@ -5,10 +5,10 @@ import { Entrance } from '@/components/Entrance';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { Touchable } from '@/components/Touchable';
+import { useTheme } from '@/theme/ThemeProvider';
 import type { Accent } from '@/theme/colors';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { TILE_RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 type Props = {
   index: number;

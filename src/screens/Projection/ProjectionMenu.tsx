@@ -12,10 +12,10 @@ import { Touchable } from '@/components/Touchable';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { openMainScreen } from '@/navigation/navigationRef';
+import { useTheme } from '@/theme/ThemeProvider';
 import type { Accent } from '@/theme/colors';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS, TILE_RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeProvider';
 
 /** A menu opened by accident must not hide the map for the rest of the ride. */
 export const MENU_TIMEOUT_MS = 15_000;

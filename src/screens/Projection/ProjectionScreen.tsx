@@ -52,11 +52,19 @@ export function ProjectionScreen() {
     <View testID="projection-screen" style={styles.screen}>
       {geometry && <ProjectionVideo geometry={geometry} />}
       {!isVideoVisible && <ProjectionStatus />}
-      {isVideoVisible && showsRideOverlay && <RideOverlay />}
+      {isVideoVisible && showsRideOverlay && (
+        <View style={styles.rideOverlay}>
+          <RideOverlay />
+        </View>
+      )}
       {isVideoVisible && !isMenuOpen && <EdgeHandle onOpen={() => setIsMenuOpen(true)} />}
       {isMenuOpen && <ProjectionMenu onClose={() => setIsMenuOpen(false)} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: '#000000' } });
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: '#000000' },
+  // Android Auto keeps its turn card and its controls on the driver's side and along the bottom.
+  rideOverlay: { position: 'absolute', top: 10, end: 10, pointerEvents: 'none' },
+});

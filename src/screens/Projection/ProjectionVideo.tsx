@@ -10,7 +10,7 @@ type Props = { geometry: VideoGeometry };
 
 /** Shows the phone's video without its margins, and forwards touches to the phone. */
 export function ProjectionVideo({ geometry }: Props) {
-  const { device, peerLink } = useServices();
+  const { device, peerLink, touchLock } = useServices();
   const { t } = useTranslator();
   const [viewSize, setViewSize] = useState<Size | null>(null);
   const activeTouchesRef = useRef(new Map<number, TouchChange>());
@@ -47,7 +47,7 @@ export function ProjectionVideo({ geometry }: Props) {
         testID="projection-video"
         style={StyleSheet.absoluteFill}
         onLayout={(event) => setViewSize(event.nativeEvent.layout)}
-        onStartShouldSetResponder={() => true}
+        onStartShouldSetResponder={() => !touchLock.store.getState().isLocked}
         onResponderTerminationRequest={() => false}
         onResponderStart={(event) => forwardTouches('down', event)}
         onResponderMove={(event) => forwardTouches('move', event)}

@@ -37,6 +37,7 @@ export function createRemoteControl({ clock, keys, peerLink, touchLock }: Depend
   const pressesByKeyCode = new Map<number, KeyPress>();
   let isVideoFocused = false;
   let hasSession = false;
+  let isKeyTestActive = false;
 
   function getPhoneKeyCodes() {
     return [
@@ -50,7 +51,8 @@ export function createRemoteControl({ clock, keys, peerLink, touchLock }: Depend
     const longPressedKeyCodes = [...pressesByKeyCode]
       .filter(([, press]) => press.isLongPress)
       .map(([keyCode]) => keyCode);
-    keys.setCapturedKeyCodes(expandKeyCodes([...getPhoneKeyCodes(), ...longPressedKeyCodes]));
+    const keyCodes = isKeyTestActive ? Object.values(KeyCode) : getPhoneKeyCodes();
+    keys.setCapturedKeyCodes(expandKeyCodes([...keyCodes, ...longPressedKeyCodes]));
   }
 
   function getLongPressAction(keyCode: number) {
@@ -66,6 +68,7 @@ export function createRemoteControl({ clock, keys, peerLink, touchLock }: Depend
   }
 
   function handlePress(keyCode: number) {
+    if (isKeyTestActive) return;
     // A release is lost when the window loses focus, so an earlier press may still be open.
     pressesByKeyCode.get(keyCode)?.cancelLongPress?.();
     const press: KeyPress = {
@@ -112,6 +115,11 @@ export function createRemoteControl({ clock, keys, peerLink, touchLock }: Depend
     /** While true, the D-pad, Enter and Back operate the phone instead of the app. */
     setVideoFocused(isFocused: boolean) {
       isVideoFocused = isFocused;
+      updateCapturedKeys();
+    },
+    /** While true, keys reach neither the phone nor Android. */
+    setKeyTestActive(isActive: boolean) {
+      isKeyTestActive = isActive;
       updateCapturedKeys();
     },
     sendKeyPress,
