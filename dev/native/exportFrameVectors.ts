@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { frame_headers, frames } from '../../test/fixtures/protocol-vectors.json';
+
 import { BUILD_DIRECTORY } from './buildKotlin';
 
 function flattenValue(key: string, value: unknown): string[] {
