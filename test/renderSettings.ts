@@ -1,11 +1,11 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import type { SettingsSection } from '@/navigation/types';
+
 import type { DeviceSetup } from '../dev/scenarios/scenario';
 import { createSettingsRoute } from '../dev/scenarios/settings';
 
 import { renderApp } from './renderApp';
-
-import type { SettingsSection } from '@/navigation/types';
 
 export function renderSettings(section: SettingsSection, setup: DeviceSetup = {}) {
   return renderApp({ ...setup, route: createSettingsRoute(section) });

@@ -1,5 +1,10 @@
 import { base64Encode } from '@bufbuild/protobuf/wire';
 
+import type { SettingsSection } from '@/navigation/types';
+import { credentialRecord } from '@/services/credential/credentialRecord';
+import { KeyCode } from '@/services/input/keyCodes';
+import { phonesRecord } from '@/store/phoneStore';
+
 import { typeText } from '../browser/typeText';
 import type { FakeDevice } from '../fakes/fakeDevice';
 import { createFakeApp } from '../fakes/fakeLauncher';
@@ -7,11 +12,6 @@ import { PAIRED_PHONE, seedRecord } from '../fakes/seedDevice';
 import { createPickedFile, seedCredential } from '../fakes/testCredential';
 
 import type { Route, Scenario, ScenarioContext } from './scenario';
-
-import type { SettingsSection } from '@/navigation/types';
-import { credentialRecord } from '@/services/credential/credentialRecord';
-import { KeyCode } from '@/services/input/keyCodes';
-import { phonesRecord } from '@/store/phoneStore';
 
 const APPS: Route = { name: 'Apps' };
 const CERTIFICATE = createSettingsRoute('certificate');

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getActiveScreenName } from '@/navigation/navigationRef';
+
 import { createFakeApp } from '../../dev/fakes/fakeLauncher';
 import { renderApp } from '../renderApp';
-
-import { getActiveScreenName } from '@/navigation/navigationRef';
 
 // The timers of React Navigation and FlatList would otherwise fire outside `act`.
 jest.useFakeTimers();

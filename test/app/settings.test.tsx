@@ -1,5 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { getActiveScreenName } from '@/navigation/navigationRef';
+import { SECTION_NAMES } from '@/screens/Settings/sectionDefinitions';
+
 import { createSettingsRoute } from '../../dev/scenarios/settings';
 import { renderApp } from '../renderApp';
 import { getText } from '../renderDashboard';
@@ -10,9 +13,6 @@ import {
   startRiding,
   stopRiding,
 } from '../renderSettings';
-
-import { getActiveScreenName } from '@/navigation/navigationRef';
-import { SECTION_NAMES } from '@/screens/Settings/sectionDefinitions';
 
 // The timers of React Navigation and FlatList would otherwise fire outside `act`.
 jest.useFakeTimers();

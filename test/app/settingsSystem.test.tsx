@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import packageManifest from '../../package.json';
-import { renderApp } from '../renderApp';
-import { renderSettings, startRiding } from '../renderSettings';
-
 import { getActiveScreenName } from '@/navigation/navigationRef';
 import licenses from '@/screens/Settings/licenses/licenses.json';
 import { KeyCode } from '@/services/input/keyCodes';
+
+import packageManifest from '../../package.json';
+import { renderApp } from '../renderApp';
+import { renderSettings, startRiding } from '../renderSettings';
 
 // The timers of React Navigation and FlatList would otherwise fire outside `act`.
 jest.useFakeTimers();

@@ -1,10 +1,10 @@
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
-import { AppTile } from './AppTile';
-
 import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import type { InstalledApp } from '@/types/system';
+
+import { AppTile } from './AppTile';
 
 const MIN_COLUMN_WIDTH = 120;
 const CELL_PADDING = 4;

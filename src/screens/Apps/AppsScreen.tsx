@@ -2,8 +2,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppGrid } from './AppGrid';
-
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -18,6 +16,8 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import type { InstalledApp } from '@/types/system';
 import { isolateText } from '@/utils/isolateText';
+
+import { AppGrid } from './AppGrid';
 
 const MAX_QUERY_LENGTH = 40;
 

@@ -1,8 +1,5 @@
 import { ScrollView, View } from 'react-native';
 
-import { SettingsSubscreen } from './SettingsSubscreen';
-import { useKeyTest } from './useKeyTest';
-
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
@@ -13,6 +10,9 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { TILE_RADIUS } from '@/theme/metrics';
 import type { HardwareKeyEvent } from '@/types/system';
+
+import { SettingsSubscreen } from './SettingsSubscreen';
+import { useKeyTest } from './useKeyTest';
 
 const KEY_ICONS = {
   up: 'arrow-up-bold',

@@ -1,7 +1,5 @@
 import { ScrollView, View } from 'react-native';
 
-import { SettingsSubscreen } from './SettingsSubscreen';
-
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
@@ -13,6 +11,8 @@ import { LANGUAGE_CODES, LANGUAGES } from '@/i18n/languages';
 import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS } from '@/theme/metrics';
+
+import { SettingsSubscreen } from './SettingsSubscreen';
 
 export function LanguageScreen() {
   const { settingsStore } = useServices();

@@ -1,10 +1,10 @@
+import { useTranslator } from '@/i18n/TranslatorContext';
+import type { RootScreenProps } from '@/navigation/types';
+
 import { SettingsSubscreen } from './SettingsSubscreen';
 import { LicenseList } from './licenses/LicenseList';
 import { LicenseText } from './licenses/LicenseText';
 import licenses from './licenses/licenses.json';
-
-import { useTranslator } from '@/i18n/TranslatorContext';
-import type { RootScreenProps } from '@/navigation/types';
 
 /** Shows the list of licences, or the text of the entry named in the route. */
 export function LicensesScreen({ navigation, route }: RootScreenProps<'Licenses'>) {

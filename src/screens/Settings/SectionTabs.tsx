@@ -1,8 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
-import { SECTION_NAMES, SECTIONS } from './sectionDefinitions';
-
 import { AppText } from '@/components/AppText';
 import { IconBadge } from '@/components/IconBadge';
 import { Touchable } from '@/components/Touchable';
@@ -12,6 +10,8 @@ import type { SettingsSection } from '@/navigation/types';
 import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { TILE_RADIUS } from '@/theme/metrics';
+
+import { SECTION_NAMES, SECTIONS } from './sectionDefinitions';
 
 /** How many tabs stay visible above the selected one when the list opens scrolled. */
 const LEADING_TAB_COUNT = 1.5;

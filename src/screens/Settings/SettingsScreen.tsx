@@ -1,8 +1,5 @@
 import { ScrollView, View } from 'react-native';
 
-import { SectionTabs } from './SectionTabs';
-import { SECTIONS } from './sectionDefinitions';
-
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SpeedLockBanner } from '@/components/SpeedLockBanner';
@@ -10,6 +7,9 @@ import { useIsSpeedLocked } from '@/hooks/useIsSpeedLocked';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import type { RootScreenProps } from '@/navigation/types';
 import { createStylesHook } from '@/theme/createStylesHook';
+
+import { SectionTabs } from './SectionTabs';
+import { SECTIONS } from './sectionDefinitions';
 
 export function SettingsScreen({ navigation, route }: RootScreenProps<'Settings'>) {
   const { t } = useTranslator();

@@ -1,15 +1,15 @@
 import type { ComponentType } from 'react';
 
+import type { IconName } from '@/components/Icon';
+import type { SettingsSection } from '@/navigation/types';
+import type { Accent } from '@/theme/colors';
+
 import { CertificateSection } from './sections/CertificateSection';
 import { DisplaySection } from './sections/DisplaySection';
 import { PhonesSection } from './sections/PhonesSection';
 import { ProjectionSection } from './sections/ProjectionSection';
 import { RideSection } from './sections/RideSection';
 import { SystemSection } from './sections/SystemSection';
-
-import type { IconName } from '@/components/Icon';
-import type { SettingsSection } from '@/navigation/types';
-import type { Accent } from '@/theme/colors';
 
 type SectionDefinition = { icon: IconName; accent: Accent; Content: ComponentType };
 

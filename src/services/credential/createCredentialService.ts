@@ -1,15 +1,15 @@
 import { base64Decode } from '@bufbuild/protobuf/wire';
 import { createStore } from 'zustand/vanilla';
 
-import { CredentialError, type CredentialErrorCode } from './credentialError';
-import { credentialRecord, type StoredCredential } from './credentialRecord';
-import type * as CredentialParser from './parseCredential';
-import { readPemBlocks, type PemBlock } from './pem';
-
 import { decodeRecord, encodeRecord } from '@/services/storage/recordDefinition';
 import type { DeviceServices } from '@/types/services';
 import type { PickedFile } from '@/types/system';
 import type { HeadUnitCredential } from '@/types/transport';
+
+import { CredentialError, type CredentialErrorCode } from './credentialError';
+import { credentialRecord, type StoredCredential } from './credentialRecord';
+import type * as CredentialParser from './parseCredential';
+import { readPemBlocks, type PemBlock } from './pem';
 
 export const MAX_FILE_SIZE_BYTES = 64 * 1024;
 

@@ -6,9 +6,9 @@ import { useIsSpeedLocked } from '@/hooks/useIsSpeedLocked';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useTheme } from '@/theme/ThemeProvider';
+import { createStylesHook } from '@/theme/createStylesHook';
 
 import { useRowIcon } from './useRowIcon';
-import { createStylesHook } from '@/theme/createStylesHook';
 
 type Props = {
   name: 'autoConnectOnUnlock' | 'rideOverlay';

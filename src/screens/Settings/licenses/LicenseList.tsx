@@ -1,16 +1,16 @@
 import { FlatList, ScrollView, View } from 'react-native';
 
-import { LinkRow } from '../controls/LinkRow';
-import { SummaryCard } from '../controls/SummaryCard';
-
-import licenses from './licenses.json';
-
 import { AppText } from '@/components/AppText';
 import { showErrorToast } from '@/components/ToastHost';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
+
+import { LinkRow } from '../controls/LinkRow';
+import { SummaryCard } from '../controls/SummaryCard';
+
+import licenses from './licenses.json';
 
 type Props = { onSelect(name: string): void };
 

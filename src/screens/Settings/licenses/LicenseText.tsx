@@ -1,10 +1,10 @@
 import { ScrollView } from 'react-native';
 
-import licenses from './licenses.json';
-
 import { AppText } from '@/components/AppText';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS } from '@/theme/metrics';
+
+import licenses from './licenses.json';
 
 type Props = { paragraphIndexes: number[] };
 

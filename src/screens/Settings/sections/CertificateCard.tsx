@@ -1,8 +1,5 @@
 import { View } from 'react-native';
 
-import { LinkRow } from '../controls/LinkRow';
-import { SummaryCard } from '../controls/SummaryCard';
-
 import { AppText } from '@/components/AppText';
 import { useEpochMs } from '@/hooks/useEpochMs';
 import { useSystemActions } from '@/hooks/useSystemActions';
@@ -10,6 +7,9 @@ import { useTranslator } from '@/i18n/TranslatorContext';
 import type { CertificateSummary } from '@/services/credential/createCredentialService';
 import { getValidity } from '@/services/credential/validity';
 import { createStylesHook } from '@/theme/createStylesHook';
+
+import { LinkRow } from '../controls/LinkRow';
+import { SummaryCard } from '../controls/SummaryCard';
 
 const CLOCK_INTERVAL_MS = 60_000;
 

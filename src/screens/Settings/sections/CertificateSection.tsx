@@ -1,10 +1,6 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { SummaryCard } from '../controls/SummaryCard';
-
-import { CertificateCard } from './CertificateCard';
-
 import { AppText } from '@/components/AppText';
 import { ButtonRow } from '@/components/ButtonRow';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -15,6 +11,10 @@ import { useIsSpeedLocked } from '@/hooks/useIsSpeedLocked';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import type { ImportResult } from '@/services/credential/createCredentialService';
+
+import { SummaryCard } from '../controls/SummaryCard';
+
+import { CertificateCard } from './CertificateCard';
 
 type ImportFailure = Extract<ImportResult, { errorCode: string }>;
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ChoiceSetting } from '../controls/ChoiceSetting';
-import { LinkRow } from '../controls/LinkRow';
-
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { LANGUAGES } from '@/i18n/languages';
+
+import { ChoiceSetting } from '../controls/ChoiceSetting';
+import { LinkRow } from '../controls/LinkRow';
 
 export function DisplaySection() {
   const { t, language } = useTranslator();

@@ -2,10 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useRowIcon } from '../controls/useRowIcon';
-
-import { RenamePhoneDialog } from './RenamePhoneDialog';
-
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
@@ -17,6 +13,10 @@ import { selectHasSession } from '@/store/connectionStore';
 import { createStylesHook } from '@/theme/createStylesHook';
 import type { PairedPhone } from '@/types/connection';
 import { isolateText } from '@/utils/isolateText';
+
+import { useRowIcon } from '../controls/useRowIcon';
+
+import { RenamePhoneDialog } from './RenamePhoneDialog';
 
 type Props = { phone: PairedPhone };
 

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
-import { LinkRow } from '../controls/LinkRow';
-import { SummaryCard } from '../controls/SummaryCard';
-import { SwitchSetting } from '../controls/SwitchSetting';
-
-import { PhoneRow } from './PhoneRow';
-
 import { AppText } from '@/components/AppText';
 import { PillButton } from '@/components/PillButton';
 import { useIsSpeedLocked } from '@/hooks/useIsSpeedLocked';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
+
+import { LinkRow } from '../controls/LinkRow';
+import { SummaryCard } from '../controls/SummaryCard';
+import { SwitchSetting } from '../controls/SwitchSetting';
+
+import { PhoneRow } from './PhoneRow';
 
 export function PhonesSection() {
   const { phoneStore } = useServices();

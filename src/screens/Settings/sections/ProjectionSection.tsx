@@ -1,9 +1,9 @@
+import { useSetting } from '@/hooks/useSetting';
+import { useTranslator } from '@/i18n/TranslatorContext';
+
 import { ChoiceSetting } from '../controls/ChoiceSetting';
 import { Hint } from '../controls/Hint';
 import { SwitchSetting } from '../controls/SwitchSetting';
-
-import { useSetting } from '@/hooks/useSetting';
-import { useTranslator } from '@/i18n/TranslatorContext';
 
 export function ProjectionSection() {
   const { t } = useTranslator();

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
+import { useServices } from '@/hooks/useServices';
+import { useTranslator } from '@/i18n/TranslatorContext';
+
 import { LinkRow } from '../controls/LinkRow';
 
 import { SunsetReminderStepper } from './SunsetReminderStepper';
-
-import { useServices } from '@/hooks/useServices';
-import { useTranslator } from '@/i18n/TranslatorContext';
 
 export function RideSection() {
   const { ride } = useServices();

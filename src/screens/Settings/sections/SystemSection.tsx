@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { LinkRow } from '../controls/LinkRow';
-
 import { useHomeApp } from '@/hooks/useHomeApp';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
+
+import { LinkRow } from '../controls/LinkRow';
 
 export function SystemSection() {
   const { version } = useServices().device.buildInfo;
