@@ -149,7 +149,6 @@ export function createSimulatedWifiDirect(clock: Clock) {
       peers.find((other) => other === peer)?.onInvitation();
       return peer ? 'ok' : 'error';
     },
-    getDeviceName: async () => 'Android_7f3a',
     async addLocalService(service) {
       record.services.push(service);
       return 'ok';

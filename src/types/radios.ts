@@ -88,8 +88,6 @@ export type WifiDirectRadio = {
   getPeers(): Promise<WifiDirectPeer[]>;
   /** `connect` with push-button setup, which invites the peer while this device owns a group. */
   invitePeer(deviceAddress: string): Promise<WifiDirectResult>;
-  /** This device's Wi-Fi Direct name, or null while it is unknown. */
-  getDeviceName(): Promise<string | null>;
   addLocalService(service: DnsSdService): Promise<WifiDirectResult>;
   clearLocalServices(): Promise<WifiDirectResult>;
 };

@@ -53,6 +53,11 @@ describe.each(kotlinModules)('$name', ({ name, functions, events, source }) => {
     expect({ functions, events }).toEqual(typeScriptContracts.get(name));
   });
 
+  // Without `->` the lambda matches two overloads of `Coroutine`, which kotlinc rejects.
+  it('gives each Coroutine lambda an explicit parameter list', () => {
+    expect(source.match(/Coroutine \{(?!\s*(->|\w+:)).*/g)).toBeNull();
+  });
+
   it('sends exactly the events that it declares', () => {
     const sentEvents = [...source.matchAll(/sendEvent\(\s*"(\w+)"/g)].map(([, event]) => event);
 

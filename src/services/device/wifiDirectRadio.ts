@@ -41,7 +41,6 @@ export function createWifiDirectRadio(
     getPeers: () => nativeWifiDirect.getPeers().catch(() => []),
     invitePeer: (deviceAddress) =>
       catchAsError(nativeWifiDirect.connect(deviceAddress, MAX_GROUP_OWNER_INTENT)),
-    getDeviceName: () => nativeWifiDirect.getDeviceName().catch(() => null),
     addLocalService: ({ instanceName, serviceType, txtRecord }) =>
       catchAsError(nativeWifiDirect.addLocalService(instanceName, serviceType, txtRecord)),
     clearLocalServices: () => catchAsError(nativeWifiDirect.clearLocalServices()),
