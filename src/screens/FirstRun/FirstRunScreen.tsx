@@ -22,7 +22,9 @@ export function FirstRunScreen() {
   const { requestPermission } = useSystemActions();
   const { isDefaultHome, openHomeChooser } = useHomeApp();
   const { t } = useTranslator();
-  const { isPortrait } = useTheme();
+  const { isPortrait, isCompact } = useTheme();
+  // On the smallest screen the icon would push the end of the warning out of view.
+  const hasRoomForIcon = isPortrait || !isCompact;
   const styles = useStyles();
   const statuses = useStore(permissionStore);
   const requestedIds = useRef(new Set<PermissionItem['id']>());
@@ -52,7 +54,7 @@ export function FirstRunScreen() {
 
   const notice = (
     <View style={styles.notice}>
-      <IconBadge icon="alert" accent="amber" size={56} />
+      {hasRoomForIcon && <IconBadge icon="alert" accent="amber" size={56} />}
       <AppText role="heading" variant="title">
         {t('firstRun.title')}
       </AppText>
