@@ -1,6 +1,3 @@
-import { type PhoneSession, startPhoneSession } from '../phone/phoneSession';
-import { DEFAULT_PHONE_BEHAVIOR, type MediaClip, type PhoneBehavior } from '../phone/types';
-
 import { decodeMessage, encodeMessage } from '@/services/projection/messageCodec';
 import { MediaAckSchema, MediaMessageId, MediaStartSchema } from '@/services/projection/proto';
 import type { CancelTimeout, Clock } from '@/types/clock';
@@ -16,6 +13,9 @@ import type {
   TransportMessage,
 } from '@/types/transport';
 import { createEmitter } from '@/utils/createEmitter';
+
+import { type PhoneSession, startPhoneSession } from '../phone/phoneSession';
+import { DEFAULT_PHONE_BEHAVIOR, type MediaClip, type PhoneBehavior } from '../phone/types';
 
 const EPHEMERAL_PORT = 49_152;
 const DEFAULT_PHONE_ADDRESS = '192.168.49.20';

@@ -2,16 +2,16 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
 
+import { PHONE_KEY_CODES } from '@/services/projection/channels/keyCodes';
+import { TouchAction } from '@/services/projection/proto';
+import type { SessionEnd } from '@/types/projection';
+
 import { generateCredentials } from '../phone/socket/certificates';
 import { encodeFrame } from '../phone/socket/framing';
 import { generateVideoClip } from '../phone/socket/mediaClips';
 import { LOOPBACK_ADDRESS } from '../phone/socket/phoneSimulator';
 
 import { setUpEndToEndFixture, waitUntil } from './endToEndFixture';
-
-import { PHONE_KEY_CODES } from '@/services/projection/channels/keyCodes';
-import { TouchAction } from '@/services/projection/proto';
-import type { SessionEnd } from '@/types/projection';
 
 const MEBIBYTE = 1024 * 1024;
 const ENCRYPTED_MESSAGE_FLAGS = 0x0b;

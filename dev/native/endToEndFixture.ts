@@ -5,6 +5,11 @@ import path from 'node:path';
 import { after, before, type TestContext } from 'node:test';
 import { setTimeout as waitMs } from 'node:timers/promises';
 
+import { createProjectionSession } from '@/services/projection/projectionSession';
+import type { SessionProfile } from '@/types/projection';
+import type { CloseReason, HeadUnitCredential, TransportEvent } from '@/types/transport';
+import { createEmitter } from '@/utils/createEmitter';
+
 import { type Bridge, startBridge } from '../bridge/startBridge';
 import { createRealTimeClock } from '../fakes/realTimeClock';
 import { SAMPLE_PROFILE } from '../phone/sampleProfile';
@@ -13,11 +18,6 @@ import type { ConnectionOptions } from '../phone/socket/phoneConnection';
 import { type PhoneReport, startPhoneProcess } from '../phone/socket/phoneProcess';
 import { LOOPBACK_ADDRESS } from '../phone/socket/phoneSimulator';
 import type { MediaClip } from '../phone/types';
-
-import { createProjectionSession } from '@/services/projection/projectionSession';
-import type { SessionProfile } from '@/types/projection';
-import type { CloseReason, HeadUnitCredential, TransportEvent } from '@/types/transport';
-import { createEmitter } from '@/utils/createEmitter';
 
 /** Only a failing test waits this long, so it can allow for a heavily loaded machine. */
 export const WAIT_TIMEOUT_MS = 60_000;

@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as waitMs } from 'node:timers/promises';
 
+import { CHANNEL_IDS } from '@/services/projection/channels/channel';
+import { VideoFocus } from '@/services/projection/proto';
+
 import {
   getMaxTapErrorPx,
   SCREEN_SHAPES,
@@ -15,9 +18,6 @@ import {
 } from '../phone/socket/mediaClips';
 
 import { assertBytesArrive, setUpEndToEndFixture, waitUntil } from './endToEndFixture';
-
-import { CHANNEL_IDS } from '@/services/projection/channels/channel';
-import { VideoFocus } from '@/services/projection/proto';
 
 const ONE_FOCUS_CYCLE = [VideoFocus.PROJECTED, VideoFocus.NATIVE, VideoFocus.PROJECTED];
 

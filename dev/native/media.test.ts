@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { CHANNEL_IDS } from '@/services/projection/channels/channel';
+import { Status } from '@/services/projection/proto';
+
 import {
   concatenateClip,
   countDecodedFrames,
@@ -14,9 +17,6 @@ import {
   WAIT_TIMEOUT_MS,
   waitUntil,
 } from './endToEndFixture';
-
-import { CHANNEL_IDS } from '@/services/projection/channels/channel';
-import { Status } from '@/services/projection/proto';
 
 const MEDIA_FORMAT = { sampleRateHz: 48_000, channelCount: 2 };
 const SPEECH_FORMAT = { sampleRateHz: 16_000, channelCount: 1 };

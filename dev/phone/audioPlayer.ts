@@ -1,7 +1,3 @@
-import type { MediaStream } from './mediaStream';
-import { checkRule, decodeStrictly } from './strictDecoding';
-import type { MediaClip, PhoneRecord } from './types';
-
 import type { SendMessage } from '@/services/projection/channels/channel';
 import {
   AudioFocus,
@@ -11,6 +7,10 @@ import {
   ControlMessageId,
 } from '@/services/projection/proto';
 import type { AudioChannel } from '@/types/projection';
+
+import type { MediaStream } from './mediaStream';
+import { checkRule, decodeStrictly } from './strictDecoding';
+import type { MediaClip, PhoneRecord } from './types';
 
 const FOCUS_EXCHANGES = {
   media: { requestType: AudioFocusType.GAIN, expectedState: AudioFocus.GAIN },

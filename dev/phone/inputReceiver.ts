@@ -1,6 +1,3 @@
-import { checkRule, decodeStrictly } from './strictDecoding';
-import type { ChannelContext, PhoneChannel } from './types';
-
 import {
   InputEventSchema,
   InputMessageId,
@@ -12,6 +9,9 @@ import {
   type TouchInput,
 } from '@/services/projection/proto';
 import type { Size } from '@/types/projection';
+
+import { checkRule, decodeStrictly } from './strictDecoding';
+import type { ChannelContext, PhoneChannel } from './types';
 
 /** Accepts only consistent gestures within the content, and alternating presses and releases. */
 export function createInputReceiver(

@@ -1,7 +1,3 @@
-import { encodeMediaData } from './rawMessages';
-import { checkRule, decodeStrictly } from './strictDecoding';
-import type { ChannelContext, MediaClip, PhoneChannel, StreamRecord } from './types';
-
 import {
   type Codec,
   MediaAckSchema,
@@ -13,6 +9,10 @@ import {
   SinkState,
 } from '@/services/projection/proto';
 import type { CancelTimeout } from '@/types/clock';
+
+import { encodeMediaData } from './rawMessages';
+import { checkRule, decodeStrictly } from './strictDecoding';
+import type { ChannelContext, MediaClip, PhoneChannel, StreamRecord } from './types';
 
 const ACK_TIMEOUT_MS = 10_000;
 

@@ -1,13 +1,13 @@
-import { decodeMediaData } from './rawMessages';
-import { checkRule, decodeStrictly } from './strictDecoding';
-import type { ChannelContext, PhoneChannel } from './types';
-
 import {
   MediaAckSchema,
   MediaMessageId,
   MicrophoneResponseSchema,
   Status,
 } from '@/services/projection/proto';
+
+import { decodeMediaData } from './rawMessages';
+import { checkRule, decodeStrictly } from './strictDecoding';
+import type { ChannelContext, PhoneChannel } from './types';
 
 export function createMicrophoneReceiver({ record, send }: ChannelContext): PhoneChannel {
   let sessionId: number | null = null;

@@ -1,12 +1,5 @@
 import { create } from '@bufbuild/protobuf';
 
-import { createConnectedHarness } from '../../test/projection/sessionHarness';
-import { createSimulatedClock } from '../fakes/simulatedClock';
-
-import { startPingMonitor } from './pingMonitor';
-import { SAMPLE_PROFILE } from './sampleProfile';
-import { checkDiscoveryResponse } from './serviceRules';
-
 import { CHANNEL_IDS } from '@/services/projection/channels/channel';
 import { encodeMessage } from '@/services/projection/messageCodec';
 import {
@@ -24,6 +17,13 @@ import {
 } from '@/services/projection/proto';
 import { createDiscoveryResponse } from '@/services/projection/serviceDiscovery';
 import type { OutboundMessage } from '@/types/transport';
+
+import { createConnectedHarness } from '../../test/projection/sessionHarness';
+import { createSimulatedClock } from '../fakes/simulatedClock';
+
+import { startPingMonitor } from './pingMonitor';
+import { SAMPLE_PROFILE } from './sampleProfile';
+import { checkDiscoveryResponse } from './serviceRules';
 
 function createTouchMessage(action: TouchAction, x: number): OutboundMessage {
   const touch = { action, actionIndex: 0, pointers: [{ x, y: 0, pointerId: 0 }] };

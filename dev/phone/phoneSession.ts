@@ -1,21 +1,3 @@
-import { createAudioPlayer } from './audioPlayer';
-import { createGuardedClock } from './guardedClock';
-import { createInputReceiver } from './inputReceiver';
-import { createMediaStream } from './mediaStream';
-import { createMicrophoneReceiver } from './microphoneReceiver';
-import { type ChannelName, createPhoneActions } from './phoneActions';
-import { createSensorReceiver } from './sensorReceiver';
-import { checkDiscoveryResponse } from './serviceRules';
-import { checkRule, decodeStrictly } from './strictDecoding';
-import {
-  type ChannelContext,
-  createPhoneRecord,
-  type MediaClip,
-  type PhoneBehavior,
-  type PhoneChannel,
-} from './types';
-import { createVideoSource, type VideoSource } from './videoSource';
-
 import type { SendMessage } from '@/services/projection/channels/channel';
 import { encodeMessage } from '@/services/projection/messageCodec';
 import {
@@ -37,6 +19,24 @@ import {
 import type { Clock } from '@/types/clock';
 import type { AudioChannel } from '@/types/projection';
 import type { OutboundMessage } from '@/types/transport';
+
+import { createAudioPlayer } from './audioPlayer';
+import { createGuardedClock } from './guardedClock';
+import { createInputReceiver } from './inputReceiver';
+import { createMediaStream } from './mediaStream';
+import { createMicrophoneReceiver } from './microphoneReceiver';
+import { type ChannelName, createPhoneActions } from './phoneActions';
+import { createSensorReceiver } from './sensorReceiver';
+import { checkDiscoveryResponse } from './serviceRules';
+import { checkRule, decodeStrictly } from './strictDecoding';
+import {
+  type ChannelContext,
+  createPhoneRecord,
+  type MediaClip,
+  type PhoneBehavior,
+  type PhoneChannel,
+} from './types';
+import { createVideoSource, type VideoSource } from './videoSource';
 
 export const CONTROL_CHANNEL_ID = 0;
 

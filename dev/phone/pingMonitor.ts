@@ -1,5 +1,3 @@
-import { checkRule, decodeStrictly } from './strictDecoding';
-
 import type { MessageHandlers, SendMessage } from '@/services/projection/channels/channel';
 import {
   ControlMessageId,
@@ -7,6 +5,8 @@ import {
   PingResponseSchema,
 } from '@/services/projection/proto';
 import type { Clock } from '@/types/clock';
+
+import { checkRule, decodeStrictly } from './strictDecoding';
 
 const PING_INTERVAL_MS = 1000;
 const MAX_MISSED_PING_COUNT = 10;

@@ -1,6 +1,3 @@
-import { checkRule, decodeStrictly } from './strictDecoding';
-import type { ChannelContext, PhoneChannel } from './types';
-
 import {
   SensorBatchSchema,
   SensorMessageId,
@@ -9,6 +6,9 @@ import {
   SensorType,
   Status,
 } from '@/services/projection/proto';
+
+import { checkRule, decodeStrictly } from './strictDecoding';
+import type { ChannelContext, PhoneChannel } from './types';
 
 /** Subscribes to each advertised sensor, and accepts its samples only after the response. */
 export function createSensorReceiver(

@@ -1,5 +1,3 @@
-import { checkRule } from './strictDecoding';
-
 import {
   type AudioFormat,
   AudioStream,
@@ -12,6 +10,8 @@ import {
   type VideoFormat,
 } from '@/services/projection/proto';
 import type { Size } from '@/types/projection';
+
+import { checkRule } from './strictDecoding';
 
 const FRAME_SIZES: Partial<Record<number, Size>> = {
   [Resolution.LANDSCAPE_480P]: { width: 800, height: 480 },

@@ -1,8 +1,3 @@
-import { createMediaStream } from './mediaStream';
-import { getContentSize } from './serviceRules';
-import { checkRule, decodeStrictly } from './strictDecoding';
-import type { ChannelContext, MediaClip, PhoneChannel } from './types';
-
 import {
   Codec,
   MediaMessageId,
@@ -11,6 +6,11 @@ import {
   type VideoFormat,
 } from '@/services/projection/proto';
 import type { Size } from '@/types/projection';
+
+import { createMediaStream } from './mediaStream';
+import { getContentSize } from './serviceRules';
+import { checkRule, decodeStrictly } from './strictDecoding';
+import type { ChannelContext, MediaClip, PhoneChannel } from './types';
 
 type Options = { formats: readonly VideoFormat[]; preferredFormatIndex: number; clip: MediaClip };
 

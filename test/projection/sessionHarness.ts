@@ -1,12 +1,12 @@
-import { createMemoryTransport } from '../../dev/fakes/memoryTransport';
-import { createSimulatedClock } from '../../dev/fakes/simulatedClock';
-import { SAMPLE_PROFILE } from '../../dev/phone/sampleProfile';
-
 import { CHANNEL_IDS, type SendMessage } from '@/services/projection/channels/channel';
 import { encodeMessage } from '@/services/projection/messageCodec';
 import { createProjectionSession } from '@/services/projection/projectionSession';
 import type { SessionProfile } from '@/types/projection';
 import type { Subscribe } from '@/utils/createEmitter';
+
+import { createMemoryTransport } from '../../dev/fakes/memoryTransport';
+import { createSimulatedClock } from '../../dev/fakes/simulatedClock';
+import { SAMPLE_PROFILE } from '../../dev/phone/sampleProfile';
 
 export type SessionHarness = ReturnType<typeof createSessionHarness>;
 

@@ -3,9 +3,9 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { findOnPath } from '../../native/tools';
-
 import type { HeadUnitCredential } from '@/types/transport';
+
+import { findOnPath } from '../../native/tools';
 
 /** PEM text. `ca` is the only root that the phone trusts. */
 export type PhoneCredential = { ca: string; cert: string; key: string };

@@ -1,9 +1,9 @@
 import type { Socket } from 'node:net';
 
+import type { OutboundMessage } from '@/types/transport';
+
 import { encodeFrame, type Frame, fragmentMessage, isEncrypted } from './framing';
 import type { TlsServer } from './tlsServer';
-
-import type { OutboundMessage } from '@/types/transport';
 
 export type WireOptions = {
   /** Plaintext sizes of successive fragments, repeated. A size can be 0. */

@@ -1,6 +1,6 @@
-import { checkRule } from '../strictDecoding';
-
 import type { OutboundMessage } from '@/types/transport';
+
+import { checkRule } from '../strictDecoding';
 
 const FIRST = 0x01;
 const LAST = 0x02;

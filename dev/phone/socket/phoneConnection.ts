@@ -1,5 +1,10 @@
 import type { Socket } from 'node:net';
 
+import type { MessageHandlers } from '@/services/projection/channels/channel';
+import { encodeMessage } from '@/services/projection/messageCodec';
+import { AuthCompleteSchema, ControlMessageId, Status } from '@/services/projection/proto';
+import type { OutboundMessage } from '@/types/transport';
+
 import { createRealTimeClock } from '../../fakes/realTimeClock';
 import { createGuardedClock } from '../guardedClock';
 import { CONTROL_CHANNEL_ID, type PhoneSession, startPhoneSession } from '../phoneSession';
@@ -12,11 +17,6 @@ import type { PhoneCredential } from './certificates';
 import { createFrameSender, type WireOptions } from './frameSender';
 import { createFrameParser, createMessageAssembler, type Frame, isEncrypted } from './framing';
 import { createTlsServer } from './tlsServer';
-
-import type { MessageHandlers } from '@/services/projection/channels/channel';
-import { encodeMessage } from '@/services/projection/messageCodec';
-import { AuthCompleteSchema, ControlMessageId, Status } from '@/services/projection/proto';
-import type { OutboundMessage } from '@/types/transport';
 
 const PHONE_VERSION = { major: 1, minor: 7 };
 

@@ -1,8 +1,8 @@
+import type { ProjectionTransport, TransportMessage } from '@/types/transport';
+
 import { type Channel, CHANNEL_IDS, type SendMessage } from './channels/channel';
 import { encodeMessage } from './messageCodec';
 import { ChannelOpenResponseSchema, ControlMessageId, Status } from './proto';
-
-import type { ProjectionTransport, TransportMessage } from '@/types/transport';
 
 export type ChannelRouter = {
   /** Lets the phone open `channelId`. The control channel is open from the start. */

@@ -1,3 +1,7 @@
+import type { Clock } from '@/types/clock';
+import type { SessionEnd, SessionProfile, TouchChange } from '@/types/projection';
+import type { ProjectionTransport, TransportEvent, TransportMessage } from '@/types/transport';
+
 import { createChannelRouter } from './channelRouter';
 import { createAudioFocusController } from './channels/audioFocus';
 import { CHANNEL_IDS } from './channels/channel';
@@ -9,10 +13,6 @@ import { ControlMessageId, DiscoveryResponseSchema } from './proto';
 import { addServiceChannels, type ServiceChannels } from './serviceChannels';
 import { createDiscoveryResponse, createMediaRoutes } from './serviceDiscovery';
 import { createShutdownExchange } from './shutdownExchange';
-
-import type { Clock } from '@/types/clock';
-import type { SessionEnd, SessionProfile, TouchChange } from '@/types/projection';
-import type { ProjectionTransport, TransportEvent, TransportMessage } from '@/types/transport';
 
 type Dependencies = {
   transport: ProjectionTransport;

@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import type { TransportEvent } from '@/types/transport';
+
 import { getFuzzRunCount } from '../../../test/fuzz';
 import {
   createConnectedHarness,
@@ -8,8 +10,6 @@ import {
 } from '../../../test/projection/sessionHarness';
 
 import { INITIAL_PROJECTION_STATE } from './projectionStatus';
-
-import type { TransportEvent } from '@/types/transport';
 
 type Step = (harness: SessionHarness) => unknown;
 

@@ -1,11 +1,11 @@
-import type { VehicleState } from './channels/sensorChannel';
-import { createProjectionConnection, type ProjectionConnection } from './projectionConnection';
-import { createProjectionStatus } from './projectionStatus';
-
 import type { Clock } from '@/types/clock';
 import type { ProjectionSession, SessionEnd, SessionProfile } from '@/types/projection';
 import type { ProjectionTransport } from '@/types/transport';
 import { createEmitter } from '@/utils/createEmitter';
+
+import type { VehicleState } from './channels/sensorChannel';
+import { createProjectionConnection, type ProjectionConnection } from './projectionConnection';
+import { createProjectionStatus } from './projectionStatus';
 
 type Dependencies = { transport: ProjectionTransport; clock: Clock };
 

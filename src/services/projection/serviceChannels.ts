@@ -1,3 +1,7 @@
+import type { Clock } from '@/types/clock';
+import type { SessionProfile } from '@/types/projection';
+import type { ProjectionTransport } from '@/types/transport';
+
 import type { ChannelRouter } from './channelRouter';
 import { createAudioChannel } from './channels/audioChannel';
 import type { AudioFocusController } from './channels/audioFocus';
@@ -19,10 +23,6 @@ import {
   listSensorTypes,
   listVideoGeometries,
 } from './serviceDiscovery';
-
-import type { Clock } from '@/types/clock';
-import type { SessionProfile } from '@/types/projection';
-import type { ProjectionTransport } from '@/types/transport';
 
 type Dependencies = {
   transport: ProjectionTransport;

@@ -1,5 +1,13 @@
 import type { MessageInitShape } from '@bufbuild/protobuf';
 
+import type {
+  AudioChannel,
+  SessionProfile,
+  VideoGeometry,
+  VideoResolution,
+} from '@/types/projection';
+import type { MediaRoute } from '@/types/transport';
+
 import { CHANNEL_IDS } from './channels/channel';
 import { ADVERTISED_KEY_CODES } from './channels/keyCodes';
 import { MICROPHONE_SAMPLE_RATE_HZ } from './channels/microphoneChannel';
@@ -14,14 +22,6 @@ import {
 } from './proto';
 import { createUnitIdentity } from './unitIdentity';
 import { computeVideoGeometry, createVideoFormat } from './videoFormat';
-
-import type {
-  AudioChannel,
-  SessionProfile,
-  VideoGeometry,
-  VideoResolution,
-} from '@/types/projection';
-import type { MediaRoute } from '@/types/transport';
 
 type ServiceFields = MessageInitShape<typeof ServiceSchema>;
 

@@ -1,3 +1,7 @@
+import type { CancelTimeout, Clock } from '@/types/clock';
+import type { SessionEnd } from '@/types/projection';
+import type { ProjectionTransport } from '@/types/transport';
+
 import { CHANNEL_IDS } from './channels/channel';
 import { encodeMessage } from './messageCodec';
 import {
@@ -6,10 +10,6 @@ import {
   ShutdownRequestSchema,
   ShutdownResponseSchema,
 } from './proto';
-
-import type { CancelTimeout, Clock } from '@/types/clock';
-import type { SessionEnd } from '@/types/projection';
-import type { ProjectionTransport } from '@/types/transport';
 
 const RESPONSE_TIMEOUT_MS = 500;
 

@@ -1,8 +1,8 @@
 import { create } from '@bufbuild/protobuf';
 
-import { type UnitIdentity, UnitIdentitySchema, VehicleType } from './proto';
-
 import type { SessionProfile } from '@/types/projection';
+
+import { type UnitIdentity, UnitIdentitySchema, VehicleType } from './proto';
 
 /**
  * The phone stores a record per make, model, year and vehicle id, and the stored vehicle type

@@ -1,8 +1,8 @@
 import { create } from '@bufbuild/protobuf';
 
-import { Codec, FrameRate, Resolution, type VideoFormat, VideoFormatSchema } from './proto';
-
 import type { ControlSize, Size, VideoGeometry, VideoResolution } from '@/types/projection';
+
+import { Codec, FrameRate, Resolution, type VideoFormat, VideoFormatSchema } from './proto';
 
 const FRAMES: Record<VideoResolution, { resolution: Resolution; size: Size }> = {
   '480p': { resolution: Resolution.LANDSCAPE_480P, size: { width: 800, height: 480 } },

@@ -1,9 +1,9 @@
+import type { AudioChannel } from '@/types/projection';
+import type { AudioFocusChange, AudioFocusGain, ProjectionTransport } from '@/types/transport';
+
 import { AudioFocus, AudioFocusStateSchema, AudioFocusType, ControlMessageId } from '../proto';
 
 import { CHANNEL_IDS, type SendMessage } from './channel';
-
-import type { AudioChannel } from '@/types/projection';
-import type { AudioFocusChange, AudioFocusGain, ProjectionTransport } from '@/types/transport';
 
 const DUCKED_VOLUME = 0.3;
 

@@ -1,5 +1,9 @@
 import type { MessageInitShape } from '@bufbuild/protobuf';
 
+import type { Clock } from '@/types/clock';
+import type { Point, Size, TouchChange } from '@/types/projection';
+import { clamp } from '@/utils/clamp';
+
 import {
   InputEventSchema,
   InputMessageId,
@@ -10,10 +14,6 @@ import {
 
 import type { Channel, SendMessage } from './channel';
 import { translateKeyCode } from './keyCodes';
-
-import type { Clock } from '@/types/clock';
-import type { Point, Size, TouchChange } from '@/types/projection';
-import { clamp } from '@/utils/clamp';
 
 const MAX_POINTER_COUNT = 10;
 const NANOSECONDS_PER_MS = 1e6;

@@ -1,6 +1,6 @@
-import { type LegacyTurn, LegacyTurnType, ManeuverType, type RouteStep, TurnSide } from '../proto';
-
 import type { Maneuver, ManeuverKind } from '@/types/projection';
+
+import { type LegacyTurn, LegacyTurnType, ManeuverType, type RouteStep, TurnSide } from '../proto';
 
 type Side = Maneuver['side'];
 

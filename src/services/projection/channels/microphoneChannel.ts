@@ -1,3 +1,5 @@
+import type { ProjectionTransport } from '@/types/transport';
+
 import { decodeMessage } from '../messageCodec';
 import {
   MediaConfigSchema,
@@ -9,8 +11,6 @@ import {
 } from '../proto';
 
 import { type Channel, CHANNEL_IDS, type SendMessage } from './channel';
-
-import type { ProjectionTransport } from '@/types/transport';
 
 export const MICROPHONE_SAMPLE_RATE_HZ = 16_000;
 const DEFAULT_MAX_UNACKED = 2;

@@ -1,6 +1,8 @@
 import { isFieldSet } from '@bufbuild/protobuf';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { Maneuver } from '@/types/projection';
+
 import { decodeMessage, normalizeText } from '../messageCodec';
 import type { ProjectionStatus } from '../projectionStatus';
 import {
@@ -16,8 +18,6 @@ import {
 
 import type { Channel } from './channel';
 import { convertLegacyManeuver, convertRouteManeuver } from './maneuvers';
-
-import type { Maneuver } from '@/types/projection';
 
 /** Reduces the legacy and the route form of navigation status to one `NextTurn`. */
 export function createNavigationChannel(status: ProjectionStatus): Channel {

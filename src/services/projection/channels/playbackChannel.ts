@@ -1,12 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { Playback } from '@/types/projection';
+
 import { decodeMessage, normalizeText } from '../messageCodec';
 import type { ProjectionStatus } from '../projectionStatus';
 import { PlaybackMessageId, PlaybackStateSchema, PlayState, TrackMetadataSchema } from '../proto';
 
 import type { Channel } from './channel';
-
-import type { Playback } from '@/types/projection';
 
 const INITIAL_PLAYBACK: Playback = { state: 'stopped', title: null, artist: null };
 

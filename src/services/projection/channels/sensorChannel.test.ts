@@ -1,3 +1,5 @@
+import type { LocationFix } from '@/types/sensors';
+
 import {
   createConnectedHarness,
   createSessionHarness,
@@ -10,8 +12,6 @@ import {
   SensorType,
   Status,
 } from '../proto';
-
-import type { LocationFix } from '@/types/sensors';
 
 const FIX: LocationFix = {
   latitudeDeg: -46.5286,

@@ -1,5 +1,9 @@
 import type { MessageInitShape } from '@bufbuild/protobuf';
 
+import type { Clock } from '@/types/clock';
+import type { LocationFix } from '@/types/sensors';
+import { clamp } from '@/utils/clamp';
+
 import { decodeMessage } from '../messageCodec';
 import {
   SensorBatchSchema,
@@ -11,10 +15,6 @@ import {
 } from '../proto';
 
 import type { Channel, SendMessage } from './channel';
-
-import type { Clock } from '@/types/clock';
-import type { LocationFix } from '@/types/sensors';
-import { clamp } from '@/utils/clamp';
 
 const UNSUBSCRIBE_PERIOD = BigInt(-1);
 /** No keyboard (2), no configuration (8) and limited message length (16). */

@@ -1,3 +1,7 @@
+import type { Clock } from '@/types/clock';
+import type { VideoGeometry } from '@/types/projection';
+import type { KeyFrameCause } from '@/types/transport';
+
 import { decodeMessage } from '../messageCodec';
 import type { ProjectionStatus } from '../projectionStatus';
 import {
@@ -12,10 +16,6 @@ import {
 
 import type { Channel, SendMessage } from './channel';
 import { createVideoFocusController } from './videoFocus';
-
-import type { Clock } from '@/types/clock';
-import type { VideoGeometry } from '@/types/projection';
-import type { KeyFrameCause } from '@/types/transport';
 
 const MAX_UNACKED_FRAME_COUNT = 12;
 /** Frames are dropped under congestion, and a key frame requested at once would be dropped too. */
