@@ -48,8 +48,8 @@ export type SessionNotification = {
   channelName: string;
   title: string;
   actions: { id: SessionNotificationAction; label: string }[];
-  /** True while a session is open; the service then holds the Wi-Fi and wake locks. */
-  isSessionActive: boolean;
+  /** Whether the service holds the Wi-Fi and wake locks. */
+  holdsLocks: boolean;
 };
 
 /** The foreground service and its ongoing notification. */

@@ -117,7 +117,7 @@ it('keeps the session across an unmount and a remount', async () => {
 
   expect(transport.isConnected()).toBe(true);
   expect(transport.record.handshakeCount).toBe(1);
-  expect(device.notifications.current?.isSessionActive).toBe(true);
+  expect(device.notifications.current?.holdsLocks).toBe(true);
 });
 
 it('field case 6: the screen names a hidden BSSID and its remedy', async () => {

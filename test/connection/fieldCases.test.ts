@@ -199,7 +199,7 @@ describe('with the screen off and no phone in range', () => {
   it('field case 18: no group, lock or timeout remains after 5 minutes unplugged', async () => {
     const { wifiDirect, notifications, display, clock } = await createUnusedHarness();
     expect(wifiDirect.getGroup()).toBeNull();
-    expect(notifications.current?.isSessionActive).toBe(false);
+    expect(notifications.current?.holdsLocks).toBe(false);
     expect(display.keepAwakeTags.size).toBe(0);
     expect(clock.getPendingTimeoutCount()).toBe(0);
   });

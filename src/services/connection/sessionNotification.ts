@@ -13,6 +13,11 @@ type Dependencies = {
   notifications: NotificationService;
 };
 
+/** With the screen off the CPU would suspend between the steps of an attempt or before its retry. */
+function isSearchActive({ status, nextRetryAtEpochMs }: ConnectionState) {
+  return status === 'searching' || status === 'connecting' || nextRetryAtEpochMs !== null;
+}
+
 function createNotification({
   store,
   phones,
@@ -26,7 +31,7 @@ function createNotification({
   const channelName = t('connection.notification.channel');
   if (!selectHasSession(state)) {
     const title = t('connection.notification.waiting', { name: phone.name });
-    return { channelName, title, actions: [], isSessionActive: false };
+    return { channelName, title, actions: [], holdsLocks: isSearchActive(state) };
   }
   return {
     channelName,
@@ -35,7 +40,7 @@ function createNotification({
       { id: 'resume', label: t('connection.notification.resume') },
       { id: 'disconnect', label: t('connection.notification.disconnect') },
     ],
-    isSessionActive: true,
+    holdsLocks: true,
   };
 }
 

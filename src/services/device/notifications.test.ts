@@ -19,7 +19,7 @@ const NOTIFICATION: SessionNotification = {
     { id: 'resume', label: 'Resume' },
     { id: 'disconnect', label: 'Disconnect' },
   ],
-  isSessionActive: true,
+  holdsLocks: true,
 };
 
 function setUpService(apiLevel = 34, status: PermissionStatus = 'granted') {
@@ -79,8 +79,8 @@ it('keeps the microphone type during an update in the background', async () => {
   expect(await show()).toMatchObject({ serviceTypes: BASE_TYPES | MICROPHONE_TYPE });
 });
 
-it('field case 18: holds no lock without a session', async () => {
-  expect(await setUpService().show({ isSessionActive: false })).toMatchObject({
+it('field case 18: holds no lock unless the notification asks for it', async () => {
+  expect(await setUpService().show({ holdsLocks: false })).toMatchObject({
     holdsLocks: false,
   });
 });

@@ -34,7 +34,7 @@ export function createNotificationService({
   /** The types that Android grants only to a visible app. The service keeps them until it stops. */
   let whileInUseTypes = 0;
 
-  // The task has no work of its own: it keeps JavaScript timers running until the service stops.
+  // The task has no work of its own: it keeps JavaScript timers running while the locks are held.
   AppRegistry.registerHeadlessTask(HEADLESS_TASK_KEY, () => () => new Promise<void>(() => {}));
 
   async function getWhileInUseTypes() {
@@ -57,14 +57,14 @@ export function createNotificationService({
     // Read after the `await`, so that a later `show` or `hide` takes precedence.
     if (!notification) return;
     if (lifecycle.isForeground()) whileInUseTypes = availableTypes;
-    const { channelName, title, actions, isSessionActive } = notification;
+    const { channelName, title, actions, holdsLocks } = notification;
     await nativeSessionService.start(
       {
         channelName,
         title,
         actions: actions.map((action) => ({ ...action, opensActivity: action.id === 'resume' })),
         serviceTypes: SERVICE_TYPE.connectedDevice | SERVICE_TYPE.mediaPlayback | whileInUseTypes,
-        holdsLocks: isSessionActive,
+        holdsLocks,
       },
       HEADLESS_TASK_KEY,
     );
