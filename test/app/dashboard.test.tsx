@@ -240,3 +240,21 @@ describe('next turn', () => {
     expect(screen.queryByTestId('next-turn')).toBeNull();
   });
 });
+
+describe('projection overlay', () => {
+  it('shows the live speed and lean, and takes no touches', async () => {
+    const { device, advanceBy, press } = await renderDashboard('Speed', {
+      hasPhone: true,
+      settings: { rideOverlay: true },
+    });
+    device.ride.setRide({ speedKmh: 50 });
+    await advanceBy(8000);
+
+    await press('Projection');
+    device.ride.setRide({ leanDeg: 20 });
+    await advanceBy(5000);
+
+    expect(getText('ride-overlay')).toBe('50 km/h 20° Right');
+    expect(screen.getByTestId('ride-overlay')).toHaveStyle({ pointerEvents: 'none' });
+  });
+});

@@ -11,7 +11,7 @@ import type { AltitudeSample } from '@/types/ride';
 import { Drawing, ScaleLabel } from './Drawing';
 import { getAxisTicks, selectChartSamples } from './profileChart';
 import { convertLength, ROAD_UNITS } from './units';
-import { useDrawingSize } from './useDrawingSize';
+import { useLayoutSize } from './useLayoutSize';
 import { useRideFormat } from './useRideFormat';
 
 const MARGIN = { top: 10, right: 12, bottom: 22, left: 56 };
@@ -26,7 +26,7 @@ function ProfilePlot({ profile, isLive }: PlotProps) {
   const { t, formatNumber } = useTranslator();
   const { colors } = useTheme();
   const { formatText } = useRideFormat();
-  const { size, onLayout } = useDrawingSize();
+  const { size, onLayout } = useLayoutSize();
   const altitudeUnit = useSetting('altUnit');
   const distanceUnit = ROAD_UNITS[useSetting('speedUnit')].long;
 

@@ -8,7 +8,7 @@ import type { Size } from '@/types/projection';
 
 type Props = { size: Size; children: ReactNode };
 
-/** An SVG that covers its parent, whose `size` comes from `useDrawingSize`. It is never mirrored. */
+/** An SVG that covers its parent, whose `size` comes from `useLayoutSize`. It is never mirrored. */
 export function Drawing({ size, children }: Props) {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { direction: 'ltr' }]}>

@@ -38,7 +38,7 @@ export function NextTurnCard() {
             </AppText>
           )}
         </View>
-        <AppText variant="captionStrong" numberOfLines={1}>
+        <AppText variant="captionStrong" numberOfLines={1} style={styles.road}>
           {road ?? t('dashboard.turn.next')}
         </AppText>
       </View>
@@ -57,7 +57,8 @@ const useStyles = createStylesHook(({ colors, scale }) => ({
     borderRadius: scale(CARD_RADIUS),
     backgroundColor: colors.green.tint,
   },
-  text: { flex: 1 },
-  headline: { flexDirection: 'row', alignItems: 'center', gap: scale(10) },
+  text: { flex: 1, alignItems: 'flex-start' },
+  road: { maxWidth: '100%' },
+  headline: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: scale(10) },
   exit: { flexShrink: 1 },
 }));

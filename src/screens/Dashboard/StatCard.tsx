@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { QuantityText } from '@/components/ride/QuantityText';
-import { useDrawingSize } from '@/components/ride/useDrawingSize';
+import { useLayoutSize } from '@/components/ride/useLayoutSize';
 import type { Stat } from '@/components/ride/useMaximaStats';
 import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
@@ -16,7 +16,7 @@ const INLINE_VALUE_SIZE = 30;
 export function StatCard({ label, quantity, accent }: Stat) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { size, onLayout } = useDrawingSize({ width: 280, height: 84 });
+  const { size, onLayout } = useLayoutSize({ width: 280, height: 84 });
   const isInline = size.height < MIN_STACKED_HEIGHT;
   const stackedValueSize = clamp(Math.min(size.height / 2, size.width / 4.6), 34, 68);
 

@@ -24,7 +24,7 @@ type Props = {
 
 export function TabLayout({ stats, action, children }: Props) {
   const { touchLock } = useServices();
-  const { t } = useTranslator();
+  const { t, isRtl } = useTranslator();
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -35,7 +35,7 @@ export function TabLayout({ stats, action, children }: Props) {
       </Entrance>
       <View style={styles.panel}>
         <NextTurnCard />
-        <Entrance index={1} style={styles.stats}>
+        <Entrance index={1} style={[styles.stats, isRtl && styles.unmirroredStats]}>
           {stats.map((stat) => (
             <StatCard key={stat.label} {...stat} />
           ))}
@@ -69,5 +69,7 @@ const useStyles = createStylesHook(({ scale, isCompact, isPortrait }) => ({
     gap: scale(DASHBOARD_GAP),
     ...(isPortrait ? { flexDirection: 'row', height: scale(112) } : { flex: 1 }),
   },
+  // Side by side, the maximum of the left lean must stay on the left.
+  unmirroredStats: isPortrait ? { flexDirection: 'row-reverse' } : {},
   actions: { flexDirection: 'row', gap: scale(DASHBOARD_GAP) },
 }));

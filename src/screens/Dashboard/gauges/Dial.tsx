@@ -5,7 +5,7 @@ import { G, Path } from 'react-native-svg';
 
 import { AnimatedPath } from '@/components/ride/AnimatedPath';
 import { Drawing, ScaleLabel } from '@/components/ride/Drawing';
-import { useDrawingSize } from '@/components/ride/useDrawingSize';
+import { useLayoutSize } from '@/components/ride/useLayoutSize';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { Accent } from '@/theme/colors';
@@ -83,7 +83,7 @@ export function Dial(props: Props) {
   const { minimum, maximum, labelStep, ticksPerLabel, halfSweepDeg, depthRatio } = dialScale;
   const { formatNumber } = useTranslator();
   const { colors, scale } = useTheme();
-  const { size, onLayout } = useDrawingSize();
+  const { size, onLayout } = useLayoutSize();
   const { circle, depth, bottomMargin } = fitDial(size, halfSweepDeg, depthRatio);
   const readoutSize = (circle.radius - LABEL_INSET) * dialScale.readoutRatio;
   const arcProps = { circle, dialScale, liveValue };

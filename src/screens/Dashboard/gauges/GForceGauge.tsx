@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { AnimatedPath } from '@/components/ride/AnimatedPath';
 import { Drawing, ScaleLabel } from '@/components/ride/Drawing';
 import { QuantityText } from '@/components/ride/QuantityText';
-import { useDrawingSize } from '@/components/ride/useDrawingSize';
+import { useLayoutSize } from '@/components/ride/useLayoutSize';
 import { useRideFormat } from '@/components/ride/useRideFormat';
 import { useRideReading } from '@/components/ride/useRideReading';
 import { useTranslator } from '@/i18n/TranslatorContext';
@@ -76,7 +76,7 @@ export function GForceGauge({ maxAccelG, maxBrakeG }: Props) {
   const { formatNumber } = useTranslator();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { size, onLayout } = useDrawingSize();
+  const { size, onLayout } = useLayoutSize();
   const liveForceG = useLiveMotion('longitudinalG');
   const { width } = size;
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { Drawing } from '@/components/ride/Drawing';
-import { useDrawingSize } from '@/components/ride/useDrawingSize';
+import { useLayoutSize } from '@/components/ride/useLayoutSize';
 import { RAD_PER_DEG } from '@/services/ride/rideConstants';
 import { useTheme } from '@/theme/ThemeProvider';
 import { clamp } from '@/utils/clamp';
@@ -24,7 +24,7 @@ type Props = {
 /** The sun's path from sunrise to sunset. At night, a moon travels it from sunset to sunrise. */
 export function SunArc({ progress, isNight }: Props) {
   const { colors } = useTheme();
-  const { size, onLayout } = useDrawingSize();
+  const { size, onLayout } = useLayoutSize();
   const color = isNight ? colors.violet.text : colors.amber.solid;
 
   const halfChord = size.width / 2 - SIDE_MARGIN;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { QuantityText } from '@/components/ride/QuantityText';
 import { MS_PER_MINUTE } from '@/components/ride/units';
-import { useDrawingSize } from '@/components/ride/useDrawingSize';
+import { useLayoutSize } from '@/components/ride/useLayoutSize';
 import { useRideFormat } from '@/components/ride/useRideFormat';
 import { getSunsetCountdown } from '@/components/ride/useSunsetSummary';
 import { useEpochMs } from '@/hooks/useEpochMs';
@@ -22,7 +22,7 @@ type Props = { sun: Extract<SunState, { status: 'normal' }> };
 export function SunsetCountdown({ sun }: Props) {
   const { t } = useTranslator();
   const { formatDuration, formatText } = useRideFormat();
-  const { size, onLayout } = useDrawingSize();
+  const { size, onLayout } = useLayoutSize();
   const nowEpochMs = useEpochMs(MS_PER_MINUTE);
 
   const { key, durationMin } = getSunsetCountdown(sun, nowEpochMs);

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { AltitudeChart } from '@/components/ride/AltitudeChart';
 import { QuantityText } from '@/components/ride/QuantityText';
-import { useDrawingSize } from '@/components/ride/useDrawingSize';
+import { useLayoutSize } from '@/components/ride/useLayoutSize';
 import { useRideFormat } from '@/components/ride/useRideFormat';
 import { useRideReading } from '@/components/ride/useRideReading';
 import { useServices } from '@/hooks/useServices';
@@ -18,7 +18,7 @@ import { useMaximaGroup } from '../useMaximaGroup';
 function AltitudeInstrument() {
   const { t } = useTranslator();
   const { formatAltitude } = useRideFormat();
-  const { size, onLayout } = useDrawingSize();
+  const { size, onLayout } = useLayoutSize();
   const profile = useStore(useServices().ride.currentTrip, (state) => state.profile);
   const altitudeM = useRideReading((readings) => readings.altitudeM);
   const hasFix = useRideReading((readings) => readings.locationStatus === 'ok');

@@ -7,8 +7,8 @@ import type { Size } from '@/types/projection';
 /** The gauge area of a 640x360 screen, assumed until the first layout event. */
 const INITIAL_SIZE: Size = { width: 316, height: 256 };
 
-/** Measures a view in reference dp, so that a drawing scales with the text on a tablet. */
-export function useDrawingSize(initialSize = INITIAL_SIZE) {
+/** Measures a view in reference dp, so that content sized from it scales with the text on a tablet. */
+export function useLayoutSize(initialSize = INITIAL_SIZE) {
   const { scale } = useTheme();
   const [size, setSize] = useState(initialSize);
 
