@@ -173,6 +173,20 @@ describe('the head unit', () => {
     expect(headUnit.activity.$['android:screenOrientation']).toBe('sensorLandscape');
   });
 
+  it('stays in landscape on an Android 16 tablet', () => {
+    const name = 'android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY';
+
+    expect(headUnit.activity).toMatchObject({
+      property: [{ $: { 'android:name': name, 'android:value': 'true' } }],
+    });
+  });
+
+  it('replaces a previous activity before React starts', () => {
+    expect(headUnit.readAppFile('src/main/java/org/binnacle/headunit/MainActivity.kt')).toMatch(
+      /^ +[\w.]+\.SingleActivity\.replacePrevious\(this\)\n[^}]*super\.onCreate\(/m,
+    );
+  });
+
   it('keeps its activity when a remote connects', () => {
     expect(headUnit.activity.$['android:configChanges']?.split('|')).toContain('navigation');
   });
