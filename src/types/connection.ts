@@ -122,5 +122,6 @@ export type ConnectionService = {
   exit(): void;
   /** Disconnects the phone if necessary, removes it and replaces the SSID and passphrase. */
   forgetPhone(phoneId: string): Promise<void>;
+  /** A new listener is called at once for a Resume action of the last few seconds. */
   onProjectionRequest: Subscribe<ProjectionRequest>;
 };

@@ -86,6 +86,16 @@ it("acceptance 5: the notification's Resume returns to Projection with no new ha
   expect(transport.record.handshakeCount).toBe(1);
 });
 
+it("opens Projection when the notification's Resume recreates the activity", async () => {
+  const { device, simulate, unmount, remount } = await renderPausedSessionWithMusic();
+  unmount();
+
+  await simulate(() => device.notifications.pressAction('resume'));
+  await remount();
+
+  expect(getActiveScreenName()).toBe('Projection');
+});
+
 it('acceptance 6: pairing and projection work with Wi-Fi alone', async () => {
   const app = await renderWirelessApp({ isFirstRun: true }, ({ radios, transport }) => {
     radios.bluetooth.setEnabled(false);

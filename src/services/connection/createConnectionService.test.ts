@@ -233,6 +233,22 @@ describe('notification', () => {
     expect(projectionRequests).toEqual(['resume']);
   });
 
+  it('does not replay an old Resume to a new listener', async () => {
+    const { connection, notifications, clock } = await createConnectedHarness();
+    const listener = jest.fn();
+    notifications.pressAction('resume');
+    await clock.advanceBy(6000);
+    connection.onProjectionRequest(listener);
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('ignores Resume without a session', async () => {
+    const { connection, notifications, projectionRequests } = await createConnectedHarness();
+    connection.exit();
+    notifications.pressAction('resume');
+    expect(projectionRequests).toEqual([]);
+  });
+
   it('exits on Disconnect', async () => {
     const { notifications, clock, getState } = await createConnectedHarness();
     notifications.pressAction('disconnect');

@@ -27,6 +27,9 @@ import { createVideoQualityPolicy } from './videoQuality';
 /** The phone reads these once per connection. */
 const PROFILE_SETTINGS = ['audioOutput', 'videoQuality', 'controlSize'] as const;
 
+/** Resume can create the activity, whose screens subscribe only after the request. */
+const RESUME_REPLAY_WINDOW_MS = 5000;
+
 export type ConnectionDependencies = {
   peerLink: PeerLink;
   clock: Clock;
@@ -52,6 +55,7 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
   const departedPhoneIds = new Set<string>();
   let hasExited = false;
   let isPairing = false;
+  let resumeActionAtMs = -Infinity;
 
   const machine = createStateMachine({
     peerLink,
@@ -101,6 +105,19 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
 
   function resume() {
     machine.setPaused(false);
+  }
+
+  function handleResumeAction() {
+    // Android delivers the action again when it restores the task that the action started.
+    if (!hasSession()) return;
+    resumeActionAtMs = clock.getMonotonicMs();
+    resume();
+    projectionRequests.emit('resume');
+  }
+
+  function onProjectionRequest(listener: (request: ProjectionRequest) => void) {
+    if (clock.getMonotonicMs() - resumeActionAtMs <= RESUME_REPLAY_WINDOW_MS) listener('resume');
+    return projectionRequests.subscribe(listener);
   }
 
   async function forgetPhone(phoneId: string) {
@@ -205,11 +222,7 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
 
   function start() {
     syncSessionNotification({ store, phones, translator, notifications });
-    notifications.onAction((action) => {
-      if (action === 'disconnect') return exit();
-      resume();
-      projectionRequests.emit('resume');
-    });
+    notifications.onAction((action) => (action === 'disconnect' ? exit() : handleResumeAction()));
     store.subscribe(({ stage }, previousState) => {
       // With the screen off, some Wi-Fi drivers filter the phone's DHCP broadcasts.
       const isJoining = stage === 'join';
@@ -245,6 +258,6 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
     resume,
     exit,
     forgetPhone,
-    onProjectionRequest: projectionRequests.subscribe,
+    onProjectionRequest,
   };
 }
