@@ -10,7 +10,13 @@ type Functions = Record<string, (...args: never[]) => unknown>;
 const IDLE_DEVICE: Record<string, Functions> = {
   BinnacleClock: { getMonotonicMs: () => performance.now() },
   BinnacleDeviceState: {
-    getState: () => ({ isWifiOn: true, isBluetoothOn: true, isLocationOn: true, isScreenOn: true }),
+    getState: () => ({
+      isWifiOn: true,
+      isBluetoothOn: true,
+      isLocationOn: true,
+      isScreenOn: true,
+      isLocked: false,
+    }),
     getDeviceName: async () => 'Pixel 8',
     isPackageEnabled: async () => true,
   },

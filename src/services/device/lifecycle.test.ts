@@ -5,7 +5,13 @@ import { mockNativeModule } from '../../../test/android/mockNativeModule';
 
 import { createLifecycleService } from './lifecycle';
 
-const STATE = { isWifiOn: true, isBluetoothOn: true, isLocationOn: true, isScreenOn: true };
+const STATE = {
+  isWifiOn: true,
+  isBluetoothOn: true,
+  isLocationOn: true,
+  isScreenOn: true,
+  isLocked: false,
+};
 
 function setUpLifecycle() {
   const native = mockNativeModule<DeviceStateModule>('BinnacleDeviceState');
@@ -33,4 +39,47 @@ it('is in the foreground only while the app state is active', () => {
   setAppState?.('background');
 
   expect(listener.mock.calls).toEqual([[true], [false]]);
+});
+
+describe('onUnlock', () => {
+  function setUpUnlock({ isLocked }: { isLocked: boolean }) {
+    const { native, lifecycle, listener } = setUpLifecycle();
+    native.getState.mockReturnValue({ ...STATE, isLocked });
+    lifecycle.onUnlock(listener);
+
+    function cycleScreen() {
+      native.sendEvent('onStateChange', { ...STATE, isLocked, isScreenOn: false });
+      native.sendEvent('onStateChange', { ...STATE, isLocked });
+    }
+
+    return { native, listener, cycleScreen };
+  }
+
+  it('waits until the lock screen is dismissed', () => {
+    const { native, listener, cycleScreen } = setUpUnlock({ isLocked: true });
+    cycleScreen();
+    expect(listener).not.toHaveBeenCalled();
+
+    native.sendEvent('onUnlock');
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('fires each time the screen turns on without a lock screen', () => {
+    const { listener, cycleScreen } = setUpUnlock({ isLocked: false });
+
+    cycleScreen();
+    cycleScreen();
+
+    expect(listener).toHaveBeenCalledTimes(2);
+  });
+
+  it('fires once if Android also broadcasts that unlock', () => {
+    const { native, listener, cycleScreen } = setUpUnlock({ isLocked: false });
+
+    cycleScreen();
+    native.sendEvent('onUnlock');
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
 });
