@@ -70,7 +70,7 @@ export type DnsSdService = {
   txtRecord: Record<string, string>;
 };
 
-/** One call per `WifiP2pManager` action. No method rejects. */
+/** One call per `WifiP2pManager` action. Every method resolves, even if Android does not answer. */
 export type WifiDirectRadio = {
   isEnabled(): boolean;
   onEnabledChange: Subscribe<boolean>;

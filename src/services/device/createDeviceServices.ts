@@ -41,15 +41,16 @@ import { openSettings, openUrl } from './systemSettings';
 import { createWifiDirectRadio } from './wifiDirectRadio';
 
 import { createWirelessPeerLink } from '@/services/wireless/createWirelessPeerLink';
+import type { Clock } from '@/types/clock';
 import type { Radios } from '@/types/radios';
 import type { DeviceServices } from '@/types/services';
 
-function createRadios(): Radios {
+function createRadios(clock: Clock): Radios {
   const sockets = createSockets(nativeSockets);
   const wifiSwitch = observeDeviceFlag(nativeDeviceState, 'isWifiOn');
   const bluetoothSwitch = observeDeviceFlag(nativeDeviceState, 'isBluetoothOn');
   return {
-    wifiDirect: createWifiDirectRadio(nativeWifiDirect, wifiSwitch),
+    wifiDirect: createWifiDirectRadio(nativeWifiDirect, wifiSwitch, clock),
     bluetooth: createBluetoothRadio(nativeBluetooth, bluetoothSwitch, sockets),
     tcp: { listen: sockets.listenTcp },
   };
@@ -76,7 +77,7 @@ export function createDeviceServices(): DeviceServices {
         buildInfo,
         clock,
         location,
-        radios: createRadios(),
+        radios: createRadios(clock),
         random,
         secureStorage,
         transport: createProjectionTransport(),

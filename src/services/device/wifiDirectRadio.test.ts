@@ -1,3 +1,4 @@
+import { createSimulatedClock } from '../../../dev/fakes/simulatedClock';
 import type { WifiDirectModule } from '../../../modules/peer-radio';
 import { mockNativeModule } from '../../../test/android/mockNativeModule';
 
@@ -7,8 +8,9 @@ const CREDENTIALS = { ssid: 'DIRECT-ab-Binnacle', passphrase: 'passphrase' };
 
 function setUpRadio() {
   const native = mockNativeModule<WifiDirectModule>('BinnacleWifiDirect');
-  const radio = createWifiDirectRadio(native, { getValue: () => true, onChange: jest.fn() });
-  return { native, radio };
+  const clock = createSimulatedClock();
+  const radio = createWifiDirectRadio(native, { getValue: () => true, onChange: jest.fn() }, clock);
+  return { native, radio, clock };
 }
 
 it.each([
@@ -29,6 +31,26 @@ it('reports a rejected action as "error"', async () => {
   native.createGroup.mockRejectedValue(new Error('IllegalArgumentException'));
 
   expect(await radio.createGroup(CREDENTIALS)).toBe('error');
+});
+
+it('reports an action without a callback as "error"', async () => {
+  const { native, radio, clock } = setUpRadio();
+  native.createGroup.mockReturnValue(new Promise(() => {}));
+
+  const result = radio.createGroup(CREDENTIALS);
+  await clock.advanceBy(5000);
+
+  expect(await result).toBe('error');
+});
+
+it('reports no group if the request gets no callback', async () => {
+  const { native, radio, clock } = setUpRadio();
+  native.getGroupInfo.mockReturnValue(new Promise(() => {}));
+
+  const group = radio.getGroupInfo();
+  await clock.advanceBy(5000);
+
+  expect(await group).toBeNull();
 });
 
 it('reports no addresses for an unreadable interface', async () => {
