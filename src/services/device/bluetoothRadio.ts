@@ -1,13 +1,13 @@
 import { ResultCode, startActivityAsync } from 'expo-intent-launcher';
 
+import type { BluetoothRadio } from '@/types/radios';
+
 import type { BluetoothModule } from '../../../modules/peer-radio';
 
 import { toBondState } from './bondState';
 import type { ObservedFlag } from './deviceState';
 import { toUnsubscribe } from './nativeSupport';
 import type { Sockets } from './sockets';
-
-import type { BluetoothRadio } from '@/types/radios';
 
 async function requestDiscoverable(durationS: number): Promise<boolean> {
   try {

@@ -1,6 +1,6 @@
-import type { ClockModule } from '../../../modules/peer-radio';
-
 import type { Clock } from '@/types/clock';
+
+import type { ClockModule } from '../../../modules/peer-radio';
 
 /** A shorter timeout belongs to an exchange in progress, and Android would postpone its alarm. */
 const MIN_WAKE_DELAY_MS = 10_000;

@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
+import { createWirelessPeerLink } from '@/services/wireless/createWirelessPeerLink';
+import type { Clock } from '@/types/clock';
+import type { Radios } from '@/types/radios';
+import type { DeviceServices } from '@/types/services';
+
 import {
   nativeHealth,
   nativeKeys,
@@ -39,11 +44,6 @@ import { createRandomService } from './random';
 import { createSockets } from './sockets';
 import { openSettings, openUrl } from './systemSettings';
 import { createWifiDirectRadio } from './wifiDirectRadio';
-
-import { createWirelessPeerLink } from '@/services/wireless/createWirelessPeerLink';
-import type { Clock } from '@/types/clock';
-import type { Radios } from '@/types/radios';
-import type { DeviceServices } from '@/types/services';
 
 function createRadios(clock: Clock): Radios {
   const sockets = createSockets(nativeSockets);

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { DeviceState, DeviceStateModule } from '../../../modules/peer-radio';
-
 import type { Subscribe } from '@/utils/createEmitter';
+
+import type { DeviceState, DeviceStateModule } from '../../../modules/peer-radio';
 
 export type ObservedFlag = { getValue(): boolean; onChange: Subscribe<boolean> };
 

@@ -1,12 +1,12 @@
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import type { LifecycleService } from '@/types/system';
+import { createEmitter } from '@/utils/createEmitter';
+
 import type { DeviceStateModule } from '../../../modules/peer-radio';
 
 import { observeDeviceFlag } from './deviceState';
-
-import type { LifecycleService } from '@/types/system';
-import { createEmitter } from '@/utils/createEmitter';
 
 export function createLifecycleService(nativeDeviceState: DeviceStateModule): LifecycleService {
   const screen = observeDeviceFlag(nativeDeviceState, 'isScreenOn');

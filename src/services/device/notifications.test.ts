@@ -1,12 +1,12 @@
 import { AppRegistry } from 'react-native';
 
+import type { PermissionStatus, SessionNotification } from '@/types/system';
+
 import type { SessionServiceModule } from '../../../modules/peer-radio';
 import { mockLifecycle } from '../../../test/android/mockLifecycle';
 import { flushPromises, mockNativeModule } from '../../../test/android/mockNativeModule';
 
 import { createNotificationService } from './notifications';
-
-import type { PermissionStatus, SessionNotification } from '@/types/system';
 
 const BASE_TYPES = 2 | 16;
 const LOCATION_TYPE = 8;

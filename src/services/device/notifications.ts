@@ -1,16 +1,16 @@
 import { AppRegistry } from 'react-native';
 
-import type { SessionServiceModule } from '../../../modules/peer-radio';
-
-import { API_LEVEL } from './apiLevels';
-import { logRejection, toUnsubscribe } from './nativeSupport';
-
 import type {
   LifecycleService,
   NotificationService,
   PermissionService,
   SessionNotification,
 } from '@/types/system';
+
+import type { SessionServiceModule } from '../../../modules/peer-radio';
+
+import { API_LEVEL } from './apiLevels';
+import { logRejection, toUnsubscribe } from './nativeSupport';
 
 const HEADLESS_TASK_KEY = 'BinnacleSession';
 

@@ -1,9 +1,9 @@
+import type { ByteStream } from '@/types/radios';
+
 import type { SocketsModule } from '../../../modules/peer-radio';
 import { flushPromises, mockNativeModule } from '../../../test/android/mockNativeModule';
 
 import { createSockets } from './sockets';
-
-import type { ByteStream } from '@/types/radios';
 
 const SOCKET_ID = 1;
 const ACCEPTED = { listenerId: SOCKET_ID, socketId: 2, remoteAddress: '192.168.49.7' };

@@ -1,9 +1,9 @@
+import type { BluetoothRadio, ByteStream, StreamListener, TcpService } from '@/types/radios';
+import { createEmitter } from '@/utils/createEmitter';
+
 import type { SocketsModule } from '../../../modules/peer-radio';
 
 import { logRejection } from './nativeSupport';
-
-import type { BluetoothRadio, ByteStream, StreamListener, TcpService } from '@/types/radios';
-import { createEmitter } from '@/utils/createEmitter';
 
 export type Sockets = {
   listenTcp: TcpService['listen'];

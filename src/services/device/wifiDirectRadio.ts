@@ -1,10 +1,10 @@
+import type { Clock } from '@/types/clock';
+import type { WifiDirectGroupConfig, WifiDirectRadio, WifiDirectResult } from '@/types/radios';
+
 import type { GroupConfig, WifiDirectModule } from '../../../modules/peer-radio';
 
 import type { ObservedFlag } from './deviceState';
 import { toUnsubscribe } from './nativeSupport';
-
-import type { Clock } from '@/types/clock';
-import type { WifiDirectGroupConfig, WifiDirectRadio, WifiDirectResult } from '@/types/radios';
 
 /** `WifiP2pConfig.GROUP_OWNER_BAND_*` */
 const BANDS = { '2.4GHz': 1, '5GHz': 2 };
