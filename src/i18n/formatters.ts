@@ -15,6 +15,12 @@ export type Formatters = {
   formatDateTime(epochMs: number): string;
 };
 
+/**
+ * Hermes's default matcher replaces a combination that Android does not list, such as de-US, with
+ * the system locale. `lookup` drops the region instead.
+ */
+const MATCHER_OPTIONS = { localeMatcher: 'lookup' } as const;
+
 /** Creating an Intl formatter takes milliseconds on Hermes, so each is created once, on first use. */
 function createCache<Key, Value>(createValue: (key: Key) => Value) {
   const valuesByKey = new Map<Key, Value>();
@@ -40,11 +46,13 @@ export function createFormatters(language: LanguageCode, system: SystemLocale): 
   } as const;
 
   const getDateFormat = createCache(
-    (style: keyof typeof optionsByStyle) => new Intl.DateTimeFormat(locale, optionsByStyle[style]),
+    (style: keyof typeof optionsByStyle) =>
+      new Intl.DateTimeFormat(locale, { ...MATCHER_OPTIONS, ...optionsByStyle[style] }),
   );
   const getNumberFormat = createCache(
     (digits: number) =>
       new Intl.NumberFormat(locale, {
+        ...MATCHER_OPTIONS,
         minimumFractionDigits: digits,
         maximumFractionDigits: digits,
       }),

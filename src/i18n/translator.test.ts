@@ -34,6 +34,18 @@ it('keeps Latin digits in Arabic', () => {
   expect(createTranslator('ar', { ...US_SYSTEM, regionCode: 'EG' }).formatNumber(87)).toBe('87');
 });
 
+it.each([
+  ['NumberFormat', 'formatNumber'],
+  ['DateTimeFormat', 'formatDate'],
+] as const)('makes %s keep the language in a region without locale data', (className, method) => {
+  const constructor = jest.spyOn(Intl, className);
+
+  createTranslator('de', US_SYSTEM)[method](0);
+
+  expect(constructor.mock.lastCall?.[1]).toMatchObject({ localeMatcher: 'lookup' });
+  constructor.mockRestore();
+});
+
 it('formats a small negative value without a sign', () => {
   expect(createTranslator(null, US_SYSTEM).formatNumber(-0.004, 2)).toBe('0.00');
 });
