@@ -56,13 +56,14 @@ export function createAppServices(device: DeviceServices) {
       credentials.load(),
       ride.load(),
     ]);
+    // Set first: if a service throws below, the device still needs its home screen.
+    startupStore.setState({ isReady: true });
     lifecycle.onForegroundChange((isForeground) => {
       if (isForeground) void permissionStore.refresh();
     });
     forwardVehicleState({ peerLink, ride, settingsStore });
     ride.start();
     connection.start();
-    startupStore.setState({ isReady: true });
   }
 
   return {

@@ -4,6 +4,7 @@ import type { PermissionName, PermissionService, PermissionStatus } from '@/type
 
 export type PermissionStatuses = Record<PermissionName, PermissionStatus>;
 
+/** Neither method rejects: a failed call leaves the status as it was. */
 export type PermissionStore = StoreApi<PermissionStatuses> & {
   /** Reads every status again. The user can change them while the app is in the background. */
   refresh(): Promise<void>;
@@ -19,22 +20,18 @@ export function createPermissionStore(permissions: PermissionService): Permissio
     microphone: 'denied',
   }));
 
-  function setStatus(name: PermissionName, status: PermissionStatus) {
+  async function updateStatus(name: PermissionName, result: Promise<PermissionStatus>) {
+    const status = await result.catch(() => store.getState()[name]);
     if (store.getState()[name] !== status) store.setState({ [name]: status });
+    return status;
   }
 
   async function refresh() {
     const names = Object.keys(store.getState()) as PermissionName[];
-    await Promise.all(
-      names.map(async (name) => setStatus(name, await permissions.getStatus(name))),
-    );
+    await Promise.all(names.map((name) => updateStatus(name, permissions.getStatus(name))));
   }
 
-  async function request(name: PermissionName) {
-    const status = await permissions.request(name);
-    setStatus(name, status);
-    return status;
-  }
+  const request = (name: PermissionName) => updateStatus(name, permissions.request(name));
 
   return { ...store, refresh, request };
 }

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, renderAsync, screen } from '@testing-library/react-native';
 
 import { getActiveScreenName } from '@/navigation/navigationRef';
 import { createAppServices } from '@/services/createAppServices';
@@ -70,4 +70,41 @@ it('recovers from a render error without ending the session', async () => {
   expect(getActiveScreenName()).toBe('Home');
   expect(device.getPeerLink().record.handshakeCount).toBe(1);
   consoleError.mockRestore();
+});
+
+it('opens Home when a permission status cannot be read', async () => {
+  await renderApp({
+    prepare: ({ permissions }) => {
+      permissions.getStatus = () => Promise.reject(new Error('Simulated failure.'));
+    },
+  });
+
+  expect(getActiveScreenName()).toBe('Home');
+});
+
+it('continues from the safety notice when a permission prompt cannot be shown', async () => {
+  const { press } = await renderApp({
+    isFirstRun: true,
+    prepare: ({ permissions }) => {
+      permissions.statuses.location = 'denied';
+      permissions.request = () => Promise.reject(new Error('Simulated failure.'));
+    },
+  });
+
+  await press('I understand');
+
+  expect(getActiveScreenName()).toBe('Pairing');
+});
+
+it('hides the splash screen when a service fails to start', async () => {
+  const device = createFakeDevice(createSimulatedClock());
+  device.motion.watchAccelerometer = () => {
+    throw new Error('Simulated failure.');
+  };
+  const services = createAppServices(device);
+  await expect(services.start()).rejects.toThrow('Simulated failure.');
+
+  await renderAsync(<App services={services} />);
+
+  expect(device.display.isSplashVisible).toBe(false);
 });
