@@ -99,3 +99,13 @@ it('opens the projection menu on a long press of Enter', async () => {
   expect(screen.getByRole('button', { name: 'Exit' })).toBeOnTheScreen();
   expect(app.device.keys.capturedKeyCodes).not.toContain(KeyCode.down);
 });
+
+it('returns Back to Android after the release of a long press was lost', async () => {
+  const { device, advanceBy } = await renderApp({ hasPhone: false });
+  device.keys.emitKey(KeyCode.back, true);
+  await advanceBy(LONG_PRESS_MS);
+
+  device.keys.pressKey(KeyCode.back);
+
+  expect(device.keys.capturedKeyCodes).not.toContain(KeyCode.back);
+});

@@ -70,12 +70,14 @@ export function createRemoteControl({ clock, keys, peerLink, touchLock }: Depend
   function handlePress(keyCode: number) {
     if (isKeyTestActive) return;
     // A release is lost when the window loses focus, so an earlier press may still be open.
-    pressesByKeyCode.get(keyCode)?.cancelLongPress?.();
+    const openPress = pressesByKeyCode.get(keyCode);
+    openPress?.cancelLongPress?.();
     const press: KeyPress = {
       isForPhone: getPhoneKeyCodes().includes(keyCode),
       isLongPress: false,
     };
     pressesByKeyCode.set(keyCode, press);
+    if (openPress?.isLongPress) updateCapturedKeys();
 
     const runLongPressAction = getLongPressAction(keyCode);
     if (runLongPressAction) {
