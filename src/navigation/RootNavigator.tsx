@@ -9,6 +9,8 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { navigationRef } from './navigationRef';
 import type { RootStackParamList } from './types';
+import { useLastDashboardTab } from './useLastDashboardTab';
+import { useLauncherBackKey } from './useLauncherBackKey';
 import { useNavigationEvents } from './useNavigationEvents';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -36,12 +38,15 @@ export function RootNavigator() {
   const { isDark, colors } = useTheme();
   const { isRtl } = useTranslator();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const { dashboardParams, recordDashboardTab } = useLastDashboardTab();
+  useLauncherBackKey();
   useNavigationEvents();
 
   return (
     <NavigationContainer
       ref={navigationRef}
       direction={isRtl ? 'rtl' : 'ltr'}
+      onStateChange={recordDashboardTab}
       documentTitle={{ enabled: false }}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
@@ -52,7 +57,12 @@ export function RootNavigator() {
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         {LAZY_SCREEN_NAMES.map((name) => (
-          <Stack.Screen key={name} name={name} getComponent={LAZY_SCREENS[name]} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={LAZY_SCREENS[name]}
+            initialParams={name === 'Dashboard' ? dashboardParams : undefined}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>
