@@ -1,4 +1,5 @@
 import { startActivityAsync } from 'expo-intent-launcher';
+import { sendIntent } from 'expo-linking';
 
 import type { BluetoothModule, SocketsModule } from '../../../modules/peer-radio';
 import { mockNativeModule } from '../../../test/android/mockNativeModule';
@@ -10,6 +11,7 @@ jest.mock('expo-intent-launcher', () => ({
   ResultCode: { Canceled: 0 },
   startActivityAsync: jest.fn(),
 }));
+jest.mock('expo-linking', () => ({ sendIntent: jest.fn(async () => {}) }));
 
 const DEVICE = { address: 'AA:BB:CC:DD:EE:FF', name: 'Pixel' };
 
@@ -48,4 +50,12 @@ it.each([
   jest.mocked(startActivityAsync).mockResolvedValue({ resultCode });
 
   expect(await setUpRadio().radio.requestDiscoverable(120)).toBe(hasAgreed);
+});
+
+it('shows the discoverable prompt while an earlier activity result is pending', async () => {
+  jest.mocked(startActivityAsync).mockRejectedValue(new Error('ActivityAlreadyStartedException'));
+
+  await setUpRadio().radio.requestDiscoverable(120);
+
+  expect(sendIntent).toHaveBeenCalledWith('android.bluetooth.adapter.action.REQUEST_DISCOVERABLE');
 });

@@ -1,4 +1,5 @@
 import { ResultCode, startActivityAsync } from 'expo-intent-launcher';
+import { sendIntent } from 'expo-linking';
 
 import type { BluetoothRadio } from '@/types/radios';
 
@@ -6,19 +7,22 @@ import type { BluetoothModule } from '../../../modules/peer-radio';
 
 import { toBondState } from './bondState';
 import type { ObservedFlag } from './deviceState';
-import { toUnsubscribe } from './nativeSupport';
+import { logRejection, toUnsubscribe } from './nativeSupport';
 import type { Sockets } from './sockets';
+
+const ACTION_REQUEST_DISCOVERABLE = 'android.bluetooth.adapter.action.REQUEST_DISCOVERABLE';
 
 async function requestDiscoverable(durationS: number): Promise<boolean> {
   try {
-    const { resultCode } = await startActivityAsync(
-      'android.bluetooth.adapter.action.REQUEST_DISCOVERABLE',
-      { extra: { 'android.bluetooth.adapter.extra.DISCOVERABLE_DURATION': durationS } },
-    );
+    const { resultCode } = await startActivityAsync(ACTION_REQUEST_DISCOVERABLE, {
+      extra: { 'android.bluetooth.adapter.extra.DISCOVERABLE_DURATION': durationS },
+    });
     // If the user agrees, `resultCode` is the duration and not `ResultCode.Success`.
     return resultCode !== ResultCode.Canceled;
   } catch {
-    // The permission is missing, or there is no activity to show the prompt.
+    // expo-intent-launcher rejects while an earlier result is pending. `sendIntent` reports no
+    // answer and cannot pass an integer extra, so Android's default of 120 s applies.
+    logRejection('sendIntent', sendIntent(ACTION_REQUEST_DISCOVERABLE));
     return false;
   }
 }

@@ -1,12 +1,12 @@
 import { PixelRatio } from 'react-native';
 
+import type { LauncherService } from '@/types/system';
+
 import type { LauncherModule } from '../../../modules/launcher';
 
 import { getPackageName } from './buildInfo';
 import { toUnsubscribe } from './nativeSupport';
-import { openSettings } from './systemSettings';
-
-import type { LauncherService } from '@/types/system';
+import { openHomeChooser } from './systemSettings';
 
 const ICON_SIZE_DP = 72;
 
@@ -26,7 +26,7 @@ export function createLauncherService(nativeLauncher: LauncherModule): LauncherS
     onAppsChange: (listener) =>
       toUnsubscribe(nativeLauncher.addListener('onAppsChange', () => listener())),
     isDefaultHome: () => nativeLauncher.isDefaultHome(),
-    openHomeChooser: () => openSettings('home'),
+    openHomeChooser,
     onHomeKey: (listener) =>
       toUnsubscribe(nativeLauncher.addListener('onHomeKey', () => listener())),
   };
