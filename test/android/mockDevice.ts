@@ -31,7 +31,7 @@ const IDLE_DEVICE: Record<string, Functions> = {
   },
   BinnacleBluetooth: { getBondedDevices: async () => [] },
   BinnacleLauncher: { isDefaultHome: async () => false, listActivities: async () => [] },
-  BinnacleProjection: { takeEvents: () => [], isSurfaceAvailable: () => false },
+  BinnacleProjection: { takeEvents: () => [] },
 };
 
 /** Libraries' native modules that jest-expo mocks incompletely or not at all. */

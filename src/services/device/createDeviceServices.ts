@@ -20,6 +20,7 @@ import {
   nativeSockets,
   nativeWifiDirect,
 } from '../../../modules/peer-radio';
+import { nativeProjection } from '../../../modules/projection';
 
 import { ProjectionSurface } from './ProjectionSurface';
 import { createBluetoothRadio } from './bluetoothRadio';
@@ -31,7 +32,7 @@ import { observeDeviceFlag } from './deviceState';
 import { createDisplayService } from './display';
 import { createFileService } from './files';
 import { createHealthService } from './health';
-import { createKeyService } from './keys';
+import { createKeyService, syncMediaSessionState } from './keys';
 import { createLauncherService } from './launcher';
 import { createLifecycleService } from './lifecycle';
 import { createLocaleService } from './locale';
@@ -71,8 +72,8 @@ export function createDeviceServices(): DeviceServices {
   });
 
   return {
-    createPeerLink: (stores) =>
-      createWirelessPeerLink({
+    createPeerLink(stores) {
+      const peerLink = createWirelessPeerLink({
         ...stores,
         buildInfo,
         clock,
@@ -80,8 +81,11 @@ export function createDeviceServices(): DeviceServices {
         radios: createRadios(clock),
         random,
         secureStorage,
-        transport: createProjectionTransport(),
-      }),
+        transport: createProjectionTransport(nativeProjection),
+      });
+      syncMediaSessionState(nativeKeys, peerLink);
+      return peerLink;
+    },
     ProjectionSurface,
     buildInfo,
     clock,

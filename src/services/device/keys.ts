@@ -1,8 +1,9 @@
+import type { ProjectionControls, ProjectionState } from '@/types/projection';
+import type { KeyService } from '@/types/system';
+
 import type { KeysModule } from '../../../modules/launcher';
 
 import { logRejection, toUnsubscribe } from './nativeSupport';
-
-import type { KeyService } from '@/types/system';
 
 /** `KeyEvent.ACTION_*` */
 const KEY_ACTION = { down: 0, up: 1 };
@@ -24,4 +25,23 @@ export function createKeyService(nativeKeys: KeysModule): KeyService {
       logRejection('setMediaSessionActive', nativeKeys.setMediaSessionActive(capturesMediaKeys));
     },
   };
+}
+
+/** Until the phone reports a player, its media stream is the only indication. */
+function isMediaPlaying({ playback, activeAudioChannels }: ProjectionState): boolean {
+  return playback ? playback.state === 'playing' : activeAudioChannels.includes('media');
+}
+
+/** A Bluetooth headset's button sends Play or Pause according to the media session's state. */
+export function syncMediaSessionState(
+  nativeKeys: KeysModule,
+  projection: Pick<ProjectionControls, 'onProjectionStateChange'>,
+): void {
+  let wasPlaying = false;
+  projection.onProjectionStateChange((state) => {
+    const isPlaying = isMediaPlaying(state);
+    if (isPlaying === wasPlaying) return;
+    wasPlaying = isPlaying;
+    logRejection('setMediaPlaying', nativeKeys.setMediaPlaying(isPlaying));
+  });
 }
