@@ -1,6 +1,6 @@
-import { readKotlinModules } from './kotlinModules';
-
 import { createEmitter } from '@/utils/createEmitter';
+
+import { readKotlinModules } from './kotlinModules';
 
 export type NativeModuleMock<Module> = jest.Mocked<Module> & {
   sendEvent(eventName: string, payload?: unknown): void;

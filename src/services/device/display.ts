@@ -1,12 +1,12 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Dimensions } from 'react-native';
 
+import type { DisplayService, LifecycleService } from '@/types/system';
+
 import type { SystemBarsModule } from '../../../modules/launcher';
 
 import { logRejection } from './nativeSupport';
 import { createWindowService } from './window';
-
-import type { DisplayService, LifecycleService } from '@/types/system';
 
 const KEEP_AWAKE_TAG = 'binnacle';
 

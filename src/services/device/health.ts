@@ -1,9 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { HealthModule, HealthReading } from '../../../modules/launcher';
-
 import type { DeviceHealth, HealthService } from '@/types/system';
 import { createEmitter } from '@/utils/createEmitter';
+
+import type { HealthModule, HealthReading } from '../../../modules/launcher';
 
 function toHealth(reading: HealthReading): DeviceHealth {
   const { thermalStatus, hasBattery, batteryLevel, batteryScale, isPlugged } = reading;

@@ -1,8 +1,8 @@
 import * as Location from 'expo-location';
 
-import { logRejection } from './nativeSupport';
-
 import type { LocationFix, LocationService } from '@/types/sensors';
+
+import { logRejection } from './nativeSupport';
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   // The only accuracy without a distance filter, so fixes continue while the vehicle is parked.

@@ -1,9 +1,9 @@
 import { Accelerometer, Gyroscope } from 'expo-sensors';
 
-import { toUnsubscribe } from './nativeSupport';
-
 import type { MotionSample, MotionService } from '@/types/sensors';
 import type { Subscribe } from '@/utils/createEmitter';
+
+import { toUnsubscribe } from './nativeSupport';
 
 /** `SensorManager.GRAVITY_EARTH`, by which expo-sensors divides the accelerometer's readings. */
 const STANDARD_GRAVITY_MPS2 = 9.80665;

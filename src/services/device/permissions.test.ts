@@ -1,9 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { PermissionsAndroid } from 'react-native';
 
-import { createHeadUnitPermissions } from './permissions';
-
 import type { PermissionName } from '@/types/system';
+
+import { createHeadUnitPermissions } from './permissions';
 
 jest.mock('expo-notifications', () => ({ getPermissionsAsync: jest.fn() }));
 

@@ -1,5 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
+import type { PermissionService, PermissionStatus } from '@/types/system';
+
 import { API_LEVEL } from './apiLevels';
 import {
   createPermissionGroup,
@@ -7,8 +9,6 @@ import {
   createRadioPermissionGroups,
   type PermissionGroup,
 } from './runtimePermissions';
-
-import type { PermissionService, PermissionStatus } from '@/types/system';
 
 function toStatus(response: Notifications.NotificationPermissionsStatus): PermissionStatus {
   if (response.granted) return 'granted';

@@ -1,8 +1,8 @@
 import { type Permission, PermissionsAndroid } from 'react-native';
 
-import { API_LEVEL } from './apiLevels';
-
 import type { PermissionName, PermissionService, PermissionStatus } from '@/types/system';
+
+import { API_LEVEL } from './apiLevels';
 
 const FINE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE_LOCATION = 'android.permission.ACCESS_COARSE_LOCATION';

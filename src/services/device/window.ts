@@ -1,9 +1,9 @@
 import * as SplashScreen from 'expo-splash-screen';
 import * as SystemUI from 'expo-system-ui';
 
-import { logRejection } from './nativeSupport';
-
 import type { DisplayService } from '@/types/system';
+
+import { logRejection } from './nativeSupport';
 
 /** Keeps the splash screen visible until `hideSplashScreen`. */
 export function createWindowService(): Pick<DisplayService, 'setWindowTheme' | 'hideSplashScreen'> {

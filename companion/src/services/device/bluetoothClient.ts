@@ -1,8 +1,8 @@
-import type { BluetoothModule } from '../../../../modules/peer-radio';
-import type { BluetoothClient } from '../../types/services';
-
 import { toBondState } from '@/services/device/bondState';
 import { toUnsubscribe } from '@/services/device/nativeSupport';
+
+import type { BluetoothModule } from '../../../../modules/peer-radio';
+import type { BluetoothClient } from '../../types/services';
 
 export function createBluetoothClient(nativeBluetooth: BluetoothModule): BluetoothClient {
   function createBond(address: string) {

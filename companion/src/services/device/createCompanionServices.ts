@@ -1,16 +1,3 @@
-import {
-  nativeBluetooth,
-  nativeClock,
-  nativeDeviceState,
-  nativeSockets,
-  nativeWifiDirect,
-  nativeWifiScan,
-} from '../../../../modules/peer-radio';
-import type { CompanionServices, PhoneService } from '../../types/services';
-
-import { createBluetoothClient } from './bluetoothClient';
-import { createWifiClient } from './wifiClient';
-
 import { readBuildInfo } from '@/services/device/buildInfo';
 import { createNativeClock } from '@/services/device/clock';
 import { createLifecycleService } from '@/services/device/lifecycle';
@@ -24,6 +11,19 @@ import {
 import { createSockets } from '@/services/device/sockets';
 import { openSettings, openUrl } from '@/services/device/systemSettings';
 import { createWindowService } from '@/services/device/window';
+
+import {
+  nativeBluetooth,
+  nativeClock,
+  nativeDeviceState,
+  nativeSockets,
+  nativeWifiDirect,
+  nativeWifiScan,
+} from '../../../../modules/peer-radio';
+import type { CompanionServices, PhoneService } from '../../types/services';
+
+import { createBluetoothClient } from './bluetoothClient';
+import { createWifiClient } from './wifiClient';
 
 /** companion/app.json lists the same package under `<queries>`. */
 const ANDROID_AUTO_PACKAGE = 'com.google.android.projection.gearhead';

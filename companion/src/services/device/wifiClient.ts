@@ -1,10 +1,10 @@
-import type { WifiDirectModule, WifiScanModule } from '../../../../modules/peer-radio';
-import type { JoinedGroup, WifiClient } from '../../types/services';
-
 import { toUnsubscribe } from '@/services/device/nativeSupport';
 import type { Sockets } from '@/services/device/sockets';
 import type { Clock } from '@/types/clock';
 import type { WifiDirectResult } from '@/types/radios';
+
+import type { WifiDirectModule, WifiScanModule } from '../../../../modules/peer-radio';
+import type { JoinedGroup, WifiClient } from '../../types/services';
 
 const CLIENT_GROUP_OWNER_INTENT = 0;
 
