@@ -1,9 +1,13 @@
+import { createSimulatedClock } from '../../../../dev/fakes/simulatedClock';
 import {
   collectEvents,
   createConnectedHarness,
   createSessionHarness,
 } from '../../../../test/projection/sessionHarness';
-import { VideoFocus } from '../proto';
+import { createProjectionStatus } from '../projectionStatus';
+import { MediaMessageId, VideoFocus } from '../proto';
+
+import { createVideoChannel } from './videoChannel';
 
 const PROJECTED = { mode: VideoFocus.PROJECTED, unsolicited: true };
 const NATIVE = { mode: VideoFocus.NATIVE, unsolicited: true };
@@ -165,5 +169,37 @@ describe('recovery', () => {
     await clock.advanceBy(5000);
 
     expect(phone.record.videoFocusStates).toEqual([PROJECTED, NATIVE]);
+  });
+});
+
+describe('decoder faults before the first picture', () => {
+  async function countFocusCycles(faultCount: number) {
+    const clock = createSimulatedClock();
+    const onFocusRelease = jest.fn();
+    const channel = createVideoChannel({
+      send: jest.fn(),
+      clock,
+      status: createProjectionStatus(),
+      geometries: [],
+      canShowVideo: () => true,
+      onSetup: jest.fn(),
+      onFocusRelease,
+      onPauseRequest: jest.fn(),
+    });
+    channel.handlers[MediaMessageId.MEDIA_SETUP]?.(new Uint8Array());
+
+    for (let index = 0; index < faultCount; index++) {
+      channel.handleKeyFrameNeeded('decoderFault');
+      await clock.advanceBy(1000);
+    }
+    return onFocusRelease.mock.calls.length;
+  }
+
+  it('obtains a key frame for the software decoder at once after the second fault', async () => {
+    expect(await countFocusCycles(2)).toBe(2);
+  });
+
+  it('applies the rate limit to the third fault', async () => {
+    expect(await countFocusCycles(3)).toBe(2);
   });
 });

@@ -54,6 +54,7 @@ export function createVideoChannel({
 }: Dependencies): VideoChannel {
   let isSetUp = false;
   let hasShownFrame = false;
+  let hasRetriedFirstDecoder = false;
 
   const hideVideo = () => status.update({ isVideoVisible: false });
 
@@ -114,7 +115,14 @@ export function createVideoChannel({
       if (focus.hasFocus()) status.update({ isVideoVisible: true });
     },
     handleKeyFrameNeeded(cause) {
-      focus.scheduleCycle(RECOVERY_DELAYS_MS[cause]);
+      // The software decoder takes over at the second fault without a picture. If the first one
+      // counted towards the rate limit, such a device would start each session a minute late.
+      if (cause === 'decoderFault' && !hasShownFrame && !hasRetriedFirstDecoder) {
+        hasRetriedFirstDecoder = true;
+        focus.cycle();
+      } else {
+        focus.scheduleCycle(RECOVERY_DELAYS_MS[cause]);
+      }
       hideVideo();
     },
   };
