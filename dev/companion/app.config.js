@@ -1,13 +1,3 @@
-const { name, slug, scheme, orientation, userInterfaceStyle, experiments } =
-  require('../../companion/app.json').expo;
+const createDevConfig = require('../createDevConfig');
 
-// The scheme lets a development build of the companion load this entry point.
-module.exports = {
-  name,
-  slug,
-  scheme,
-  orientation,
-  userInterfaceStyle,
-  experiments,
-  platforms: ['android', 'web'],
-};
+module.exports = createDevConfig(require('../../companion/app.json'));
