@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createLinkEvents } from '@/services/connection/linkEvents';
-import { createTimer } from '@/services/connection/timer';
+import { KeyCode } from '@/services/input/keyCodes';
 import { createProjectionStatus } from '@/services/projection/projectionStatus';
 import { computeVideoGeometry } from '@/services/projection/videoFormat';
 import type { PhoneStore } from '@/store/phoneStore';
@@ -12,6 +12,7 @@ import type { NextTurn, Playback, TouchChange, VideoResolution } from '@/types/p
 import type { LocationFix } from '@/types/sensors';
 import type { HardwareKeyEvent } from '@/types/system';
 import { createEmitter } from '@/utils/createEmitter';
+import { createTimer } from '@/utils/createTimer';
 
 import {
   createFakePairingLink,
@@ -25,7 +26,6 @@ export { FAKE_PHONE };
 const STAGES: ConnectionStage[] = ['group', 'wake', 'bootstrap', 'join', 'handshake', 'consent'];
 const FRAMES_PER_SECOND = 30;
 const ROUND_TRIP_MS = 14;
-const KEY_CODE_PLAY_PAUSE = 85;
 
 /** Changes apply from the next stage. */
 export type LinkScript = PairingScript & {
@@ -227,7 +227,7 @@ export function createFakePeerLink(dependencies: Dependencies): FakePeerLink {
       if (phase !== 'session') return;
       record.keys.push({ keyCode, isPressed });
       const { playback } = script;
-      if (keyCode !== KEY_CODE_PLAY_PAUSE || isPressed || !playback) return;
+      if (keyCode !== KeyCode.playPause || isPressed || !playback) return;
       setPlayback({ ...playback, state: playback.state === 'playing' ? 'paused' : 'playing' });
     },
     sendLocation(fix) {

@@ -1,6 +1,7 @@
 import type { Clock } from '@/types/clock';
 import type { ByteStream } from '@/types/radios';
 import { createEmitter } from '@/utils/createEmitter';
+import { waitMs } from '@/utils/waitMs';
 
 import type {
   BluetoothClient,
@@ -46,9 +47,6 @@ type Dependencies = {
   radios: SimulatedRadios;
   script: ReturnType<typeof createDefaultScript>;
 };
-
-const waitMs = (clock: Clock, delayMs: number) =>
-  new Promise<void>((resolve) => clock.startTimeout(delayMs, resolve));
 
 function createFakeWifi({ clock, radios, script }: Dependencies) {
   const serviceFound = createEmitter<DiscoveredService>();

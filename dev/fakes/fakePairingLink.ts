@@ -1,9 +1,9 @@
-import { createTimer } from '@/services/connection/timer';
 import { ConnectionError } from '@/services/wireless/connectionError';
 import type { Clock } from '@/types/clock';
 import type { ConnectionErrorCode } from '@/types/connection';
 import type { BssidStatus, PairingEvent, PairingLink, PairRequest } from '@/types/pairing';
 import { createEmitter } from '@/utils/createEmitter';
+import { createTimer } from '@/utils/createTimer';
 
 const PAIR_REQUEST_DELAY_MS = 2000;
 const BOND_DELAY_MS = 1000;

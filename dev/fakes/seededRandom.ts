@@ -1,4 +1,5 @@
 import type { RandomService } from '@/types/system';
+import { formatHex } from '@/utils/formatHex';
 
 /** A linear congruential generator, so that pairing codes repeat between screenshots. Not secure. */
 export function createSeededRandom(seed = 1): RandomService {
@@ -12,9 +13,7 @@ export function createSeededRandom(seed = 1): RandomService {
   }
 
   function createUuid() {
-    const hex = Array.from(getRandomBytes(15), (byte) => byte.toString(16).padStart(2, '0')).join(
-      '',
-    );
+    const hex = formatHex(getRandomBytes(15));
     return hex.replace(/(.{8})(.{4})(.{3})(.{3})(.{12})/, '$1-$2-4$3-8$4-$5');
   }
 

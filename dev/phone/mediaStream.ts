@@ -9,6 +9,7 @@ import {
   SinkState,
 } from '@/services/projection/proto';
 import type { CancelTimeout } from '@/types/clock';
+import { createTimer } from '@/utils/createTimer';
 
 import { encodeMediaData } from './rawMessages';
 import { checkRule, decodeStrictly } from './strictDecoding';
@@ -38,7 +39,7 @@ export function createMediaStream(
   let maxUnacked = 0;
   let formatIndices: readonly number[] = [];
   let playback: { clip: MediaClip; startedAtMs: number; nextIndex: number } | null = null;
-  let cancelSendTimeout: CancelTimeout | undefined;
+  const sendTimer = createTimer(clock);
 
   function sendPacket(data: Uint8Array, dueAtMs: number) {
     const cancelAckTimeout = clock.startTimeout(ACK_TIMEOUT_MS, () => {
@@ -50,7 +51,7 @@ export function createMediaStream(
   }
 
   function sendDuePackets() {
-    cancelSendTimeout?.();
+    sendTimer.cancel();
     while (playback && unackedPackets.length < maxUnacked) {
       const { packets, packetCount = packets.length, intervalMs } = playback.clip;
       const data = packets[playback.nextIndex % packets.length];
@@ -59,7 +60,7 @@ export function createMediaStream(
       const dueAtMs = playback.startedAtMs + playback.nextIndex * intervalMs;
       const remainingMs = dueAtMs - clock.getMonotonicMs();
       if (remainingMs > 0) {
-        cancelSendTimeout = clock.startTimeout(remainingMs, sendDuePackets);
+        sendTimer.start(remainingMs, sendDuePackets);
         return;
       }
       playback.nextIndex++;
@@ -106,7 +107,7 @@ export function createMediaStream(
       if (!playback) return;
       playback = null;
       record.isStarted = false;
-      cancelSendTimeout?.();
+      sendTimer.cancel();
       send(MediaMessageId.MEDIA_STOP, MediaStopSchema, {});
     },
   };

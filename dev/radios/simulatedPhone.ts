@@ -6,7 +6,6 @@ import {
   toBinary,
 } from '@bufbuild/protobuf';
 
-import { createScope, type Scope } from '@/services/connection/scope';
 import {
   BootstrapMessageId as MessageId,
   BootstrapVersionResponseSchema,
@@ -26,6 +25,7 @@ import {
 } from '@/services/wireless/bootstrapFrames';
 import type { Clock } from '@/types/clock';
 import type { ByteStream } from '@/types/radios';
+import { createScope, type Scope } from '@/utils/createScope';
 
 import { FAKE_PHONE } from '../fakes/fakePairingLink';
 import type { MemoryTransport } from '../fakes/memoryTransport';

@@ -7,6 +7,7 @@ import type {
   WifiDirectResult,
 } from '@/types/radios';
 import { createEmitter } from '@/utils/createEmitter';
+import { formatHex } from '@/utils/formatHex';
 
 export const OWNER_ADDRESS = '192.168.49.1';
 const PLACEHOLDER_BSSID = '02:00:00:00:00:00';
@@ -84,7 +85,7 @@ export function createSimulatedWifiDirect(clock: Clock) {
     setGroup({
       ssid: config?.ssid ?? 'DIRECT-xy-Android',
       passphrase: config?.passphrase ?? `platform-${record.groupCount}`,
-      bssid: `AA:BB:CC:DD:EE:${lastOctet.toString(16).padStart(2, '0').toUpperCase()}`,
+      bssid: `AA:BB:CC:DD:EE:${formatHex([lastOctet]).toUpperCase()}`,
       frequencyMhz,
       clientAddresses: [],
     });

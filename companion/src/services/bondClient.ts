@@ -1,5 +1,5 @@
-import type { Scope } from '@/services/connection/scope';
 import type { ClientChannel } from '@/services/pairing/messageChannel';
+import type { Scope } from '@/utils/createScope';
 
 import type { BluetoothClient } from '../types/services';
 

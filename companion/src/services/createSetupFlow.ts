@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createScope, type Scope } from '@/services/connection/scope';
 import { pairingCodeSchema, requestedNameSchema } from '@/services/pairing/setupProtocol';
+import { createScope, type Scope } from '@/utils/createScope';
 
 import type { CompanionServices } from '../types/services';
 import type { RequirementName, SetupFlow, SetupState } from '../types/setup';

@@ -1,6 +1,6 @@
-import type { Scope } from '@/services/connection/scope';
 import { createMessageChannel, type ClientChannel } from '@/services/pairing/messageChannel';
 import { bssidSchema, headUnitMessageSchema, SETUP_PORT } from '@/services/pairing/setupProtocol';
+import type { Scope } from '@/utils/createScope';
 
 import type { CompanionServices, JoinedGroup } from '../types/services';
 

@@ -1,5 +1,5 @@
-import type { Scope } from '@/services/connection/scope';
 import { SETUP_SERVICE_TYPE } from '@/services/pairing/setupProtocol';
+import type { Scope } from '@/utils/createScope';
 
 import type { DiscoveredService, WifiClient } from '../types/services';
 

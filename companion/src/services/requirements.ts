@@ -3,7 +3,9 @@ import type { PermissionName, SystemSettingsPage } from '@/types/system';
 import type { CompanionServices } from '../types/services';
 import type { Requirement, RequirementName } from '../types/setup';
 
-const ANDROID_AUTO_STORE_URL = 'market://details?id=com.google.android.projection.gearhead';
+import { ANDROID_AUTO_PACKAGE } from './androidAutoPackage';
+
+const ANDROID_AUTO_STORE_URL = `market://details?id=${ANDROID_AUTO_PACKAGE}`;
 
 type Dependencies = Pick<CompanionServices, 'phone' | 'permissions' | 'system'>;
 

@@ -1,4 +1,4 @@
-import type { Scope } from '@/services/connection/scope';
+import type { Scope } from '@/utils/createScope';
 
 /** Rejects after `timeoutMs`. The scope that `operation` receives closes when the result settles. */
 export async function runWithTimeout<Value>(

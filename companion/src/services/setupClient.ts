@@ -1,4 +1,3 @@
-import type { Scope } from '@/services/connection/scope';
 import type { ClientChannel } from '@/services/pairing/messageChannel';
 import {
   BSSID_CHECK_TIMEOUT_MS,
@@ -6,6 +5,7 @@ import {
   type RejectionReason,
 } from '@/services/pairing/setupProtocol';
 import type { BssidStatus } from '@/types/pairing';
+import type { Scope } from '@/utils/createScope';
 
 import type { SetupFailure } from '../types/setup';
 

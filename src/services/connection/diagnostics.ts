@@ -4,8 +4,7 @@ import { createDiagnosticsStore, selectHasSession } from '@/store/connectionStor
 import type { Clock } from '@/types/clock';
 import type { ConnectionDiagnostics, ConnectionState, StageDuration } from '@/types/connection';
 import type { PeerLink } from '@/types/peerLink';
-
-import { createScope, type Scope } from './scope';
+import { createScope, type Scope } from '@/utils/createScope';
 
 const SAMPLE_INTERVAL_MS = 2000;
 

@@ -4,8 +4,7 @@ import { selectHasSession } from '@/store/connectionStore';
 import type { Clock } from '@/types/clock';
 import type { ConnectionState } from '@/types/connection';
 import type { HealthService, LifecycleService } from '@/types/system';
-
-import { createTimer } from './timer';
+import { createTimer } from '@/utils/createTimer';
 
 const STANDBY_DELAY_MS = 5 * 60_000;
 

@@ -5,6 +5,7 @@ import type { PhoneStore } from '@/store/phoneStore';
 import type { Clock } from '@/types/clock';
 import type { ConnectionErrorCode, ConnectionStage, ConnectionState } from '@/types/connection';
 import type { AttemptOptions, PeerLink } from '@/types/peerLink';
+import { createTimer } from '@/utils/createTimer';
 
 import {
   getRetryDelayMs,
@@ -12,7 +13,6 @@ import {
   isCertificateError,
   STAGE_TIMEOUTS,
 } from './schedule';
-import { createTimer } from './timer';
 
 export type StateMachine = {
   store: StoreApi<ConnectionState>;

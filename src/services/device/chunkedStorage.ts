@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '@/types/storage';
+import { createOperationQueue } from '@/utils/createOperationQueue';
 
 /** At most 2,000 bytes of UTF-8. expo-secure-store advises against values above about 2,048. */
 const CHUNK_CODE_POINT_COUNT = 500;
@@ -21,13 +22,7 @@ function splitIntoChunks(value: string): string[] {
 
 /** Stores values of any size in a `backend` that takes small ones. `key` itself holds the index. */
 export function createChunkedStorage(backend: KeyValueStorage): KeyValueStorage {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const runExclusively = createOperationQueue();
 
   async function readIndex(key: string): Promise<Index | null> {
     const match = /^([ab]):(\d+)$/.exec((await backend.getItem(key)) ?? '');

@@ -1,3 +1,4 @@
+import { KeyCode } from '@/services/input/keyCodes';
 import type { ProjectionControls, ProjectionState } from '@/types/projection';
 import type { KeyService } from '@/types/system';
 
@@ -7,7 +8,6 @@ import { logRejection, toUnsubscribe } from './nativeSupport';
 
 /** `KeyEvent.ACTION_*` */
 const KEY_ACTION = { down: 0, up: 1 };
-const KEYCODE_MEDIA_PLAY_PAUSE = 85;
 
 export function createKeyService(nativeKeys: KeysModule): KeyService {
   return {
@@ -21,7 +21,7 @@ export function createKeyService(nativeKeys: KeysModule): KeyService {
     setCapturedKeyCodes(keyCodes) {
       nativeKeys.setCapturedKeyCodes(keyCodes);
       // An active media session takes the headset's buttons away from other apps.
-      const capturesMediaKeys = keyCodes.includes(KEYCODE_MEDIA_PLAY_PAUSE);
+      const capturesMediaKeys = keyCodes.includes(KeyCode.playPause);
       logRejection('setMediaSessionActive', nativeKeys.setMediaSessionActive(capturesMediaKeys));
     },
   };

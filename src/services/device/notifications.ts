@@ -6,10 +6,10 @@ import type {
   PermissionService,
   SessionNotification,
 } from '@/types/system';
+import { API_LEVEL } from '@/utils/apiLevels';
 
 import type { SessionServiceModule } from '../../../modules/peer-radio';
 
-import { API_LEVEL } from './apiLevels';
 import { logRejection, toUnsubscribe } from './nativeSupport';
 
 const HEADLESS_TASK_KEY = 'BinnacleSession';

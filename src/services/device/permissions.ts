@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 
 import type { PermissionService, PermissionStatus } from '@/types/system';
+import { API_LEVEL } from '@/utils/apiLevels';
 
-import { API_LEVEL } from './apiLevels';
 import {
   createPermissionGroup,
   createPermissionService,

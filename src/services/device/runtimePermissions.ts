@@ -1,8 +1,7 @@
 import { type Permission, PermissionsAndroid } from 'react-native';
 
 import type { PermissionName, PermissionService, PermissionStatus } from '@/types/system';
-
-import { API_LEVEL } from './apiLevels';
+import { API_LEVEL } from '@/utils/apiLevels';
 
 const FINE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE_LOCATION = 'android.permission.ACCESS_COARSE_LOCATION';

@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createTimer } from '@/services/connection/timer';
 import type { RecordStorage } from '@/services/storage/recordStorage';
 import { getErrorCode } from '@/services/wireless/connectionError';
 import type { PermissionStore } from '@/store/permissionStore';
@@ -17,6 +16,7 @@ import type {
 import type { PeerLink } from '@/types/peerLink';
 import type { LifecycleService, RandomService } from '@/types/system';
 import type { Unsubscribe } from '@/utils/createEmitter';
+import { createTimer } from '@/utils/createTimer';
 
 import { generatePairingCode, loadPeerName } from './pairingIdentity';
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { RecordDefinition } from '@/services/storage/recordDefinition';
 import type { RecordStorage } from '@/services/storage/recordStorage';
 import type { RandomService } from '@/types/system';
+import { formatHex } from '@/utils/formatHex';
 
 import { PAIRING_CODE_LENGTH } from './setupProtocol';
 
@@ -29,8 +30,8 @@ export function generatePairingCode(random: RandomService): string {
 export async function loadPeerName(storage: RecordStorage, random: RandomService) {
   const storedName = await storage.readRecord(peerNameRecord);
   if (storedName) return storedName;
-  const suffix = Array.from(random.getRandomBytes(2), (byte) => byte.toString(16).padStart(2, '0'));
-  const peerName = `Binnacle ${suffix.join('').toUpperCase()}`;
+  const suffix = formatHex(random.getRandomBytes(2));
+  const peerName = `Binnacle ${suffix.toUpperCase()}`;
   storage.writeRecord(peerNameRecord, peerName);
   return peerName;
 }

@@ -1,6 +1,7 @@
-import type { CancelTimeout, Clock } from '@/types/clock';
+import type { Clock } from '@/types/clock';
 import type { SessionEnd } from '@/types/projection';
 import type { ProjectionTransport } from '@/types/transport';
+import { createTimer } from '@/utils/createTimer';
 
 import { CHANNEL_IDS } from './channels/channel';
 import { encodeMessage } from './messageCodec';
@@ -28,7 +29,7 @@ export function createShutdownExchange(
   clock: Clock,
 ): ShutdownExchange {
   let initiator: SessionEnd['initiator'] | null = null;
-  let cancelResponseTimeout: CancelTimeout | undefined;
+  const responseTimer = createTimer(clock);
   let resolveClosed: () => void;
   const closed = new Promise<void>((resolve) => (resolveClosed = resolve));
 
@@ -37,7 +38,7 @@ export function createShutdownExchange(
   }
 
   function closeTransport() {
-    cancelResponseTimeout?.();
+    responseTimer.cancel();
     void transport.close();
   }
 
@@ -46,7 +47,7 @@ export function createShutdownExchange(
     requestShutdown() {
       if (initiator === null) {
         initiator = 'headUnit';
-        cancelResponseTimeout = clock.startTimeout(RESPONSE_TIMEOUT_MS, closeTransport);
+        responseTimer.start(RESPONSE_TIMEOUT_MS, closeTransport);
         const payload = encodeMessage(ShutdownRequestSchema, {
           reason: ShutdownReason.USER_ACTION,
         });
@@ -63,7 +64,7 @@ export function createShutdownExchange(
       if (initiator === 'headUnit') closeTransport();
     },
     handleClosed() {
-      cancelResponseTimeout?.();
+      responseTimer.cancel();
       resolveClosed();
     },
   };

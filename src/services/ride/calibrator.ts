@@ -1,6 +1,7 @@
 import type { Clock } from '@/types/clock';
 import type { Calibration, CalibrationResult, Mount } from '@/types/ride';
 import type { Subscribe } from '@/utils/createEmitter';
+import { waitMs } from '@/utils/waitMs';
 
 import { createCalibration } from './motion/mountFrame';
 import { getRestingMean, type MotionBlock } from './motion/restDetection';
@@ -25,7 +26,7 @@ export async function measureCalibration(
 
   const blocks: MotionBlock[] = [];
   const unsubscribe = onBlock((block) => blocks.push(block));
-  await new Promise<void>((resolve) => clock.startTimeout(CALIBRATION_DURATION_MS, resolve));
+  await waitMs(clock, CALIBRATION_DURATION_MS);
   unsubscribe();
   // The first block includes the tap that started the calibration.
   blocks.shift();

@@ -2,9 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 import type { RecordStorage } from '@/services/storage/recordStorage';
 import type { SettingsStore } from '@/store/settingsStore';
-import type { CancelTimeout, Clock } from '@/types/clock';
+import type { Clock } from '@/types/clock';
 import type { HeadlightReminderState, ReadonlyStore, SunState } from '@/types/ride';
 import type { SystemService } from '@/types/system';
+import { createTimer } from '@/utils/createTimer';
 
 import { headlightReminderRecord, type ReminderRecord } from './rideRecords';
 import type { TripRecorder } from './tripRecorder';
@@ -35,16 +36,15 @@ export function createHeadlightReminder(
 ): HeadlightReminder {
   const store = createStore<HeadlightReminderState>(() => ({ isVisible: false }));
   let lastReminder: ReminderRecord | null = null;
-  let cancelDismissal: CancelTimeout | undefined;
+  const dismissalTimer = createTimer(clock);
 
   function dismiss() {
-    cancelDismissal?.();
+    dismissalTimer.cancel();
     if (store.getState().isVisible) store.setState({ isVisible: false });
   }
 
   function showBanner() {
-    cancelDismissal?.();
-    cancelDismissal = clock.startTimeout(REMINDER_VISIBLE_MS, dismiss);
+    dismissalTimer.start(REMINDER_VISIBLE_MS, dismiss);
     store.setState({ isVisible: true });
     system.playChime();
   }

@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { CancelTimeout, Clock } from '@/types/clock';
+import type { Clock } from '@/types/clock';
 import type { ReadonlyStore, SpeedLockState } from '@/types/ride';
+import { createTimer } from '@/utils/createTimer';
 
 import { MPS_PER_KMH } from './rideConstants';
 
@@ -17,7 +18,7 @@ export type SpeedLock = {
 
 export function createSpeedLock(clock: Clock): SpeedLock {
   const store = createStore<SpeedLockState>(() => ({ isLocked: false }));
-  let cancelRelease: CancelTimeout | undefined;
+  const releaseTimer = createTimer(clock);
   let wasFast = false;
 
   function setLocked(isLocked: boolean) {
@@ -25,7 +26,7 @@ export function createSpeedLock(clock: Clock): SpeedLock {
   }
 
   function release() {
-    cancelRelease?.();
+    releaseTimer.cancel();
     wasFast = false;
     setLocked(false);
   }
@@ -37,11 +38,7 @@ export function createSpeedLock(clock: Clock): SpeedLock {
       if (!isFast && !wasFast) return;
       wasFast = isFast;
       setLocked(true);
-      cancelRelease?.();
-      cancelRelease = clock.startTimeout(
-        isFast ? GAP_RELEASE_DELAY_MS : SLOW_RELEASE_DELAY_MS,
-        release,
-      );
+      releaseTimer.start(isFast ? GAP_RELEASE_DELAY_MS : SLOW_RELEASE_DELAY_MS, release);
     },
     release,
   };

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CancelTimeout, Clock } from '@/types/clock';
+import type { Clock } from '@/types/clock';
 import type { KeyValueStorage } from '@/types/storage';
+import { createTimer } from '@/utils/createTimer';
 
 import { decodeRecord, encodeRecord, type RecordDefinition } from './recordDefinition';
 
@@ -31,7 +32,7 @@ export function createRecordStorage(backend: KeyValueStorage, clock: Clock): Rec
   /** Keys whose stored text must be copied to a backup key before it is replaced. */
   const keysAwaitingBackup = new Set<string>();
   let lastFlush = Promise.resolve();
-  let cancelRetry: CancelTimeout | undefined;
+  const retryTimer = createTimer(clock);
 
   async function backUpRecord(key: string) {
     const text = await backend.getItem(key);
@@ -46,7 +47,7 @@ export function createRecordStorage(backend: KeyValueStorage, clock: Clock): Rec
   }
 
   async function commitPendingWrites() {
-    cancelRetry?.();
+    retryTimer.cancel();
     let hasWriteFailure = false;
     for (const [key, text] of [...pendingTextByKey]) {
       try {
@@ -55,7 +56,7 @@ export function createRecordStorage(backend: KeyValueStorage, clock: Clock): Rec
         hasWriteFailure = true;
       }
     }
-    if (hasWriteFailure) cancelRetry = clock.startTimeout(WRITE_RETRY_DELAY_MS, flushWrites);
+    if (hasWriteFailure) retryTimer.start(WRITE_RETRY_DELAY_MS, flushWrites);
     if (hasWriteFailure !== status.getState().hasWriteFailure) status.setState({ hasWriteFailure });
   }
 

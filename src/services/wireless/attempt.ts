@@ -1,5 +1,4 @@
 import type { LinkEvents } from '@/services/connection/linkEvents';
-import { createScope, type Scope } from '@/services/connection/scope';
 import { createUnitIdentity } from '@/services/projection/unitIdentity';
 import type { PermissionStore } from '@/store/permissionStore';
 import type { PhoneStore } from '@/store/phoneStore';
@@ -10,6 +9,7 @@ import type { ProjectionSession, SessionProfile } from '@/types/projection';
 import type { BluetoothRadio, ByteStream, WifiDirectRadio } from '@/types/radios';
 import type { ProjectionTransport } from '@/types/transport';
 import type { Unsubscribe } from '@/utils/createEmitter';
+import { createScope, type Scope } from '@/utils/createScope';
 
 import type { BluetoothRecords, BluetoothService } from './bluetoothRecords';
 import { type BondedPhone, findBluetoothBlocker, listBondedPhones } from './bluetoothStatus';

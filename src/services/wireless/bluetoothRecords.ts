@@ -1,6 +1,6 @@
-import { createScope, type Scope } from '@/services/connection/scope';
 import type { Clock } from '@/types/clock';
 import type { BluetoothRadio, ByteStream } from '@/types/radios';
+import { createScope, type Scope } from '@/utils/createScope';
 
 export const BLUETOOTH_UUIDS = {
   projection: '4de17a00-52cb-11e6-bdf4-0800200c9a66',

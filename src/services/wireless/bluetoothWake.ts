@@ -1,6 +1,6 @@
-import type { Scope } from '@/services/connection/scope';
 import type { ConnectionErrorCode } from '@/types/connection';
 import type { BluetoothRadio, ByteStream } from '@/types/radios';
+import type { Scope } from '@/utils/createScope';
 
 import { BLUETOOTH_UUIDS } from './bluetoothRecords';
 import { runHandsFreeExchange } from './handsFree';

@@ -1,9 +1,9 @@
-import type { Scope } from '@/services/connection/scope';
-import { createTimer } from '@/services/connection/timer';
 import type { UnitIdentity } from '@/services/projection/proto';
 import type { ConnectionErrorCode } from '@/types/connection';
 import type { ByteStream } from '@/types/radios';
 import { createEmitter, type Subscribe } from '@/utils/createEmitter';
+import type { Scope } from '@/utils/createScope';
+import { createTimer } from '@/utils/createTimer';
 
 import { createBootstrapFrameDecoder } from './bootstrapFrames';
 import {

@@ -1,5 +1,6 @@
 import type { BssidSource } from '@/types/connection';
 import type { WifiDirectRadio } from '@/types/radios';
+import { formatHex } from '@/utils/formatHex';
 
 export type Bssid = { address: string; source: BssidSource };
 
@@ -19,10 +20,10 @@ export function parseBssid(text: string | null): string | null {
 export function deriveBssidFromIpv6(bytes: readonly number[]): string | null {
   const isLinkLocal = bytes.length === 16 && bytes[0] === 0xfe && bytes[1] === 0x80;
   if (!isLinkLocal || bytes[11] !== 0xff || bytes[12] !== 0xfe) return null;
-  const octets = [...bytes.slice(8, 11), ...bytes.slice(13)]
-    .map((octet, index) => (index === 0 ? octet ^ LOCAL_BIT : octet))
-    .map((octet) => octet.toString(16).padStart(2, '0'));
-  return parseBssid(octets.join(':'));
+  const octets = [...bytes.slice(8, 11), ...bytes.slice(13)].map((octet, index) =>
+    index === 0 ? octet ^ LOCAL_BIT : octet,
+  );
+  return parseBssid(formatHex(octets, ':'));
 }
 
 /** Reads the BSSID of the group that exists now, or null if Android hides it. */

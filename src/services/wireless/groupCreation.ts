@@ -1,14 +1,15 @@
-import { createScope } from '@/services/connection/scope';
 import type { Clock } from '@/types/clock';
 import type { ConnectionErrorCode, WifiBand } from '@/types/connection';
 import type { WifiDirectGroupConfig, WifiDirectRadio } from '@/types/radios';
+import { API_LEVEL } from '@/utils/apiLevels';
+import { createScope } from '@/utils/createScope';
 
 import { ConnectionError } from './connectionError';
 import type { NetworkProfile } from './networkProfile';
 import { pollValue } from './pollValue';
 import { getPermissionErrorCode } from './prerequisites';
 
-export const GROUP_CONFIG_API_LEVEL = 29;
+export const GROUP_CONFIG_API_LEVEL = API_LEVEL.android10;
 /** Channel 36 and channel 6 are the ones that phones in the most regions can use. */
 const CHANNEL_36_MHZ = 5180;
 const CHANNEL_6_MHZ = 2437;

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createScope } from '@/services/connection/scope';
 import type { Clock } from '@/types/clock';
 import type { BssidSource } from '@/types/connection';
 import { createEmitter, type Subscribe, type Unsubscribe } from '@/utils/createEmitter';
+import { createOperationQueue } from '@/utils/createOperationQueue';
+import { createScope } from '@/utils/createScope';
 
 import { type Bssid, parseBssid, readLocalBssid } from './bssid';
 import { ConnectionError } from './connectionError';
@@ -66,7 +67,7 @@ export function createGroupOwner(dependencies: Dependencies): GroupOwner {
   const groupLost = createEmitter();
   const pairingHolds = new Set<object>();
   const sessionHolds = new Set<object>();
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const runExclusively = createOperationQueue();
   let pendingGroup: Promise<Group> | null = null;
   /** The group must be replaced as soon as no phone uses it. */
   let isOutdated = false;
@@ -77,10 +78,8 @@ export function createGroupOwner(dependencies: Dependencies): GroupOwner {
   const setGroup = (group: Group | null) => store.setState({ group, bssidSource: null });
 
   function enqueueOperation<Result>(operation: () => Promise<Result>) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => undefined);
     pendingGroup = null;
-    return result;
+    return runExclusively(operation);
   }
 
   function markGroupLost() {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createScope } from '@/services/connection/scope';
+import { createScope } from '@/utils/createScope';
 
 import { createSimulatedClock } from '../../../dev/fakes/simulatedClock';
 import { createStreamPair } from '../../../dev/radios/streamPair';

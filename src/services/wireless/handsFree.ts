@@ -1,5 +1,5 @@
-import type { Scope } from '@/services/connection/scope';
 import type { ByteStream } from '@/types/radios';
+import type { Scope } from '@/utils/createScope';
 
 /** The service-level connection of a hands-free unit with no features, so no call audio. */
 const SETUP_COMMANDS = ['AT+BRSF=0', 'AT+CIND=?', 'AT+CIND?', 'AT+CMER=3,0,0,1'];

@@ -1,4 +1,4 @@
-import type { Scope } from '@/services/connection/scope';
+import type { Scope } from '@/utils/createScope';
 
 const POLL_INTERVAL_MS = 250;
 

@@ -2,9 +2,10 @@ import type { PermissionStatuses, PermissionStore } from '@/store/permissionStor
 import type { ConnectionErrorCode } from '@/types/connection';
 import type { WifiDirectRadio } from '@/types/radios';
 import type { LocationService } from '@/types/sensors';
+import { API_LEVEL } from '@/utils/apiLevels';
 
-const NEARBY_WIFI_API_LEVEL = 33;
-const LOCATION_ENFORCED_API_LEVEL = 29;
+const NEARBY_WIFI_API_LEVEL = API_LEVEL.android13;
+const LOCATION_ENFORCED_API_LEVEL = API_LEVEL.android10;
 
 /** The permission that covers Wi-Fi Direct, peer discovery included, at `apiLevel`. */
 export function getWifiDirectPermission(apiLevel: number): 'nearbyWifi' | 'location' {

@@ -1,8 +1,8 @@
-import type { Scope } from '@/services/connection/scope';
-import { createTimer } from '@/services/connection/timer';
 import type { ConnectionErrorCode, ConnectionStage } from '@/types/connection';
 import type { ProjectionSession } from '@/types/projection';
 import type { CloseReason, ProjectionTransport } from '@/types/transport';
+import type { Scope } from '@/utils/createScope';
+import { createTimer } from '@/utils/createTimer';
 
 /** A phone that already has consent requests service discovery well within this time. */
 const CONSENT_STAGE_DELAY_MS = 2000;

@@ -1,6 +1,6 @@
-import type { Scope } from '@/services/connection/scope';
 import type { WifiDirectRadio } from '@/types/radios';
 import type { HeadUnitCredential, ProjectionTransport } from '@/types/transport';
+import type { Scope } from '@/utils/createScope';
 
 import { ConnectionError } from './connectionError';
 import { pollValue } from './pollValue';

@@ -21,12 +21,10 @@ import {
   nativeWifiScan,
 } from '../../../../modules/peer-radio';
 import type { CompanionServices, PhoneService } from '../../types/services';
+import { ANDROID_AUTO_PACKAGE } from '../androidAutoPackage';
 
 import { createBluetoothClient } from './bluetoothClient';
 import { createWifiClient } from './wifiClient';
-
-/** companion/app.json lists the same package under `<queries>`. */
-const ANDROID_AUTO_PACKAGE = 'com.google.android.projection.gearhead';
 
 function createPhoneService(): PhoneService {
   return {
