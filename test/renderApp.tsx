@@ -3,12 +3,20 @@ import { View } from 'react-native';
 
 import { navigationRef } from '@/navigation/navigationRef';
 import { createAppServices } from '@/services/createAppServices';
+import type { ProjectionSurfaceProps } from '@/types/transport';
 
 import { App } from '../App';
 import { createFakeDevice } from '../dev/fakes/fakeDevice';
 import { seedDevice } from '../dev/fakes/seedDevice';
 import { createSimulatedClock } from '../dev/fakes/simulatedClock';
 import type { DeviceSetup } from '../dev/scenarios/scenario';
+
+// The timers of React Navigation, FlatList and toasts would otherwise fire outside `act`.
+jest.useFakeTimers();
+
+function ProjectionSurface(props: ProjectionSurfaceProps) {
+  return <View testID="projection-surface" {...props} />;
+}
 
 /**
  * Starts the whole app on fake device services and a simulated clock. The paired phone is in range
@@ -17,7 +25,7 @@ import type { DeviceSetup } from '../dev/scenarios/scenario';
 export async function renderApp(setup: DeviceSetup = {}) {
   const clock = createSimulatedClock(setup.startTime ? Date.parse(setup.startTime) : undefined);
   const device = createFakeDevice(clock);
-  device.ProjectionSurface = (props) => <View testID="projection-surface" {...props} />;
+  device.ProjectionSurface = ProjectionSurface;
   await seedDevice(device, setup);
 
   const services = createAppServices(device);

@@ -16,7 +16,7 @@ type Hardware = { radios: SimulatedRadios; transport: MemoryTransport; phone: Si
 /** Renders the app on the real `PeerLink`, over simulated radios and a simulated phone. */
 export async function renderWirelessApp(
   setup: DeviceSetup = {},
-  arrange?: (hardware: Hardware) => void,
+  prepareHardware?: (hardware: Hardware) => void,
 ) {
   let hardware!: Hardware;
   const app = await renderApp({
@@ -27,7 +27,7 @@ export async function renderWirelessApp(
       const phone = createSimulatedPhone({ clock: device.clock, radios, transport });
       hardware = { radios, transport, phone };
       if (!setup.isFirstRun) phone.bond();
-      arrange?.(hardware);
+      prepareHardware?.(hardware);
       device.createPeerLink = (stores) =>
         createWirelessPeerLink({ ...device, ...stores, radios, transport });
       return setup.prepare?.(device);
@@ -35,7 +35,7 @@ export async function renderWirelessApp(
   });
 
   /** Runs an action of the phone or of Android, and lets the app react. */
-  async function simulate(runAction: () => unknown) {
+  async function simulateEvent(runAction: () => unknown) {
     act(() => void runAction());
     await app.advanceBy(0);
   }
@@ -44,7 +44,7 @@ export async function renderWirelessApp(
   function sendPairRequest() {
     const { name: phoneName, peerMac, ipAddress } = hardware.phone.identity;
     const code = screen.getByTestId('pairing-code').props.children.replace(' ', '');
-    return simulate(() => {
+    return simulateEvent(() => {
       hardware.radios.wifiDirect.addClient(peerMac);
       hardware.radios.tcp
         .dial(ipAddress, SETUP_PORT)
@@ -52,5 +52,5 @@ export async function renderWirelessApp(
     });
   }
 
-  return { ...app, ...hardware, simulate, sendPairRequest };
+  return { ...app, ...hardware, simulateEvent, sendPairRequest };
 }

@@ -1,6 +1,6 @@
 import type { Clock } from '@/types/clock';
 
-export type SimulatedClock = Clock & {
+type SimulatedClock = Clock & {
   /** Fires the timeouts that are due in order, and lets promises settle after each. */
   advanceBy(durationMs: number): Promise<void>;
   /** Changes the wall clock without moving the monotonic clock. */
@@ -13,7 +13,8 @@ type PendingTimeout = { dueAtMs: number; onTimeout: () => void };
 // Captured at import, before a test can install Jest's fake timers.
 const scheduleMacrotask = globalThis.setImmediate;
 
-function flushPromises() {
+/** Lets every settled promise run its callbacks. */
+export function flushPromises() {
   return new Promise<void>((resolve) => scheduleMacrotask(resolve));
 }
 

@@ -95,13 +95,13 @@ describe('pings', () => {
     const clock = createSimulatedClock();
     const handlers = startPingMonitor(clock, jest.fn());
 
-    async function sendOnlyOneMessageTypeFor10S() {
+    async function sendOneMessageType() {
       for (let second = 0n; second < 10n; second++) {
         handlers[sentMessageId]?.(encodeMessage(schema, { timestamp: second * 1_000_000_000n }));
         await clock.advanceBy(1000);
       }
     }
 
-    await expect(sendOnlyOneMessageTypeFor10S()).rejects.toThrow(expectedViolation);
+    await expect(sendOneMessageType()).rejects.toThrow(expectedViolation);
   });
 });

@@ -16,7 +16,7 @@ const FIRST_PHONE = {
 };
 const SECOND_PHONE = { ...FIRST_PHONE, id: 'second', peerMac: '', bluetoothAddress: null };
 
-function setUp(items: Record<string, string> = {}) {
+function setUpStore(items: Record<string, string> = {}) {
   const store = createPhoneStore(
     createRecordStorage(createMemoryStorage(items), createSimulatedClock()),
   );
@@ -24,7 +24,7 @@ function setUp(items: Record<string, string> = {}) {
 }
 
 it('opens a version 1 record', async () => {
-  const { store } = setUp({ phones: JSON.stringify(storedRecord) });
+  const { store } = setUpStore({ phones: JSON.stringify(storedRecord) });
   await store.load();
   expect(store.getState()).toEqual(storedRecord.value);
 });
@@ -34,18 +34,18 @@ it.each([
   ['cuts the name to 40 characters', 'x'.repeat(200), 'x'.repeat(40)],
   ['does not split a surrogate pair', '🏍'.repeat(41), '🏍'.repeat(40)],
 ])('%s', (_title, name, expectedName) => {
-  expect(setUp().store.savePhone({ ...FIRST_PHONE, name }).name).toBe(expectedName);
+  expect(setUpStore().store.savePhone({ ...FIRST_PHONE, name }).name).toBe(expectedName);
 });
 
 it('refuses a blank name', () => {
-  const { store } = setUp();
+  const { store } = setUpStore();
   store.savePhone(FIRST_PHONE);
   expect(store.renamePhone('first', '   ')).toBe(false);
   expect(store.getPhone('first')?.name).toBe('Pixel 9');
 });
 
 it('updates the record when a phone pairs again', () => {
-  const { store } = setUp();
+  const { store } = setUpStore();
   store.savePhone(FIRST_PHONE);
   store.savePhone({ ...FIRST_PHONE, id: 'new', name: 'Renamed', bluetoothAddress: null });
   expect(store.getState().phones).toEqual([
@@ -54,7 +54,7 @@ it('updates the record when a phone pairs again', () => {
 });
 
 it('merges two records that turn out to share a Bluetooth address', () => {
-  const { store, listIds } = setUp();
+  const { store, listIds } = setUpStore();
   store.savePhone(FIRST_PHONE);
   store.savePhone(SECOND_PHONE);
   store.updatePhone('second', { bluetoothAddress: FIRST_PHONE.bluetoothAddress });
@@ -62,14 +62,14 @@ it('merges two records that turn out to share a Bluetooth address', () => {
 });
 
 it('keeps two phones whose addresses are both unknown', () => {
-  const { store, listIds } = setUp();
+  const { store, listIds } = setUpStore();
   store.savePhone(SECOND_PHONE);
   store.savePhone({ ...SECOND_PHONE, id: 'third' });
   expect(listIds()).toEqual(['third', 'second']);
 });
 
 it('lists the last connected phone first', () => {
-  const { store, listIds } = setUp();
+  const { store, listIds } = setUpStore();
   store.savePhone(FIRST_PHONE);
   store.savePhone(SECOND_PHONE);
   store.markConnected('first', '2027-05-02T08:00:00.000Z');

@@ -33,8 +33,3 @@ export function mockNativeModule<Module>(name: string): NativeModuleMock<Module>
     getListenerCount: (eventName: string) => getEmitter(eventName).getListenerCount(),
   };
 }
-
-/** Lets every settled promise run its callbacks. */
-export function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
-}

@@ -5,9 +5,6 @@ import { getActiveScreenName } from '@/navigation/navigationRef';
 import { createFakeApp } from '../../dev/fakes/fakeLauncher';
 import { renderApp } from '../renderApp';
 
-// The timers of React Navigation and FlatList would otherwise fire outside `act`.
-jest.useFakeTimers();
-
 const APPS = ['Radio', 'Météo', 'camera'].map((label) => createFakeApp(label));
 
 function renderDrawer(launcherState = {}) {

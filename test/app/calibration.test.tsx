@@ -8,9 +8,6 @@ import type { DeviceSetup } from '../../dev/scenarios/scenario';
 import { renderApp } from '../renderApp';
 import { getText, renderDashboard } from '../renderDashboard';
 
-// The timers of React Navigation and FlatList would otherwise fire outside `act`.
-jest.useFakeTimers();
-
 const AUDIO_QUESTION = 'Where should sound play?';
 
 function renderCalibration(setup: DeviceSetup = {}) {
@@ -73,7 +70,7 @@ describe('calibration', () => {
     expect(screen.getByText('Calibrated')).toBeOnTheScreen();
   });
 
-  it('is refused when the vehicle sets off', async () => {
+  it('is refused when the vehicle starts moving', async () => {
     const { device, advanceBy, press } = await renderCalibration();
 
     await press('Calibrate');

@@ -5,9 +5,6 @@ import { getActiveScreenName } from '@/navigation/navigationRef';
 import { seedTripInProgress } from '../../dev/scenarios/rideSetup';
 import { getStat, getText, renderDashboard } from '../renderDashboard';
 
-// The timers of React Navigation and FlatList would otherwise fire outside `act`.
-jest.useFakeTimers();
-
 describe('Speed tab', () => {
   it('shows the current speed and keeps the top speed', async () => {
     const { device, advanceBy } = await renderDashboard('Speed');

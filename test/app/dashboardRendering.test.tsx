@@ -52,10 +52,10 @@ async function profileApp({ services, unmount, navigate }: Dashboard) {
 }
 
 /**
- * Rocks the parked vehicle so that every sample differs. Each step has its own `act`, because one
+ * Oscillates the parked vehicle's lean so that every sample differs. Each step has its own `act`, because one
  * `act` would merge all updates into a single commit.
  */
-async function rockVehicle({ device, advanceBy }: Dashboard, onStep?: () => void) {
+async function oscillateLean({ device, advanceBy }: Dashboard, onStep?: () => void) {
   for (let timeMs = 0; timeMs < MEASUREMENT_DURATION_MS; timeMs += SAMPLE_INTERVAL_MS) {
     device.ride.setRide({ leanDeg: 30 * Math.sin(timeMs / 300), leanKind: 'tilt' });
     await advanceBy(SAMPLE_INTERVAL_MS);
@@ -65,21 +65,19 @@ async function rockVehicle({ device, advanceBy }: Dashboard, onStep?: () => void
 
 async function countArcPositions(app: Dashboard) {
   const arcPaths = new Set<string>();
-  await rockVehicle(app, () => {
+  await oscillateLean(app, () => {
     advanceAnimations(SAMPLE_INTERVAL_MS);
     arcPaths.add(getArcPath());
   });
   return arcPaths.size;
 }
 
-jest.useFakeTimers();
-
 describe('rendering cost', () => {
   it('commits at most 10 times a second for 50 motion samples a second', async () => {
     const app = await renderDashboard('Lean');
     const onCommit = await profileApp(app);
 
-    await rockVehicle(app);
+    await oscillateLean(app);
 
     expect(onCommit.mock.calls.length).toBeGreaterThan(0);
     expect(onCommit.mock.calls.length).toBeLessThanOrEqual(MEASUREMENT_DURATION_MS / 100);
@@ -100,7 +98,7 @@ describe('rendering cost', () => {
     await app.press('Sunset', 'tab');
     onCommit.mockClear();
 
-    await rockVehicle(app);
+    await oscillateLean(app);
 
     expect(onCommit).not.toHaveBeenCalled();
     expect(screen.queryByTestId('live-lean', { includeHiddenElements: true })).toBeNull();

@@ -6,9 +6,6 @@ import type { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { renderApp } from '../renderApp';
 import { getStat, getText, renderDashboard } from '../renderDashboard';
 
-// The timers of React Navigation and FlatList would otherwise fire outside `act`.
-jest.useFakeTimers();
-
 function denyLocation({ permissions }: FakeDevice) {
   permissions.statuses.location = 'denied';
 }

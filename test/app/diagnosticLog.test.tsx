@@ -14,7 +14,7 @@ async function shareLog({ press, device }) {
 async function renderAfterReconnection() {
   const app = await renderWirelessApp({ route });
   await app.advanceBy(10_000);
-  await app.simulate(() => app.transport.dropLink());
+  await app.simulateEvent(() => app.transport.dropLink());
   await app.advanceBy(20_000);
   return app;
 }
@@ -49,11 +49,14 @@ it.each([
 
 it('keeps only the latest lines', async () => {
   const app = await renderApp({
-    route,
     prepare: ({ linkScript }) => (linkScript.isPhoneInRange = false),
   });
+  // Without a React tree and in the background, two hours of retries are cheap to simulate.
+  app.unmount();
   app.device.lifecycle.setForeground(false);
   await app.advanceBy(2 * 3_600_000);
+  await app.remount();
+  await app.navigate(route);
 
   const eventLines = (await shareLog(app)).match(/^\d{4}-/gm);
 

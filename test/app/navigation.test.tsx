@@ -5,9 +5,6 @@ import { getActiveScreenName } from '@/navigation/navigationRef';
 
 import { renderApp } from '../renderApp';
 
-// The timers of React Navigation would otherwise fire outside `act`.
-jest.useFakeTimers();
-
 describe("Android's Back key", () => {
   const exitApp = jest.spyOn(BackHandler, 'exitApp');
   afterEach(() => exitApp.mockClear());

@@ -14,9 +14,6 @@ import {
   stopRiding,
 } from '../renderSettings';
 
-// The timers of React Navigation and FlatList would otherwise fire outside `act`.
-jest.useFakeTimers();
-
 const CONNECTION_DURATION_MS = 3000;
 const NOON = '2027-06-12T10:00:00Z';
 /** About 40 min before sunset at the simulator's position. */
@@ -175,7 +172,7 @@ describe('effect', () => {
   });
 
   it.each(['device', 'phone'] as const)(
-    'says where calls are heard with sound on the %s',
+    'says where calls are heard with audio on the %s',
     async (audioOutput) => {
       await renderSettings('projection', { settings: { audioOutput } });
 

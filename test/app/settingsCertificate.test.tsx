@@ -5,9 +5,6 @@ import { createSettingsRoute } from '../../dev/scenarios/settings';
 import { createCertificatePem, createIdentity, exportKeyPem } from '../credential/testCertificates';
 import { renderSettings } from '../renderSettings';
 
-// The timers of React Navigation would otherwise fire outside `act`.
-jest.useFakeTimers();
-
 const unit = createIdentity('Garage unit');
 const issuer = createIdentity('Garage CA');
 const certificatePem = createCertificatePem(unit, {

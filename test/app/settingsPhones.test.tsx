@@ -3,9 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createSettingsRoute } from '../../dev/scenarios/settings';
 import { renderSettings, startRiding, stopRiding } from '../renderSettings';
 
-// The timers of React Navigation would otherwise fire outside `act`.
-jest.useFakeTimers();
-
 async function renderRenameDialog(typedName: string) {
   const app = await renderSettings('phones');
   await app.press('Rename Pixel 9');

@@ -8,9 +8,6 @@ import packageManifest from '../../package.json';
 import { renderApp } from '../renderApp';
 import { renderSettings, startRiding } from '../renderSettings';
 
-// The timers of React Navigation and FlatList would otherwise fire outside `act`.
-jest.useFakeTimers();
-
 describe('home app', () => {
   it('offers to change back once this app is the home app', async () => {
     const { press } = await renderSettings('system');

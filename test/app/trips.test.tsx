@@ -5,9 +5,6 @@ import type { DeviceSetup } from '../../dev/scenarios/scenario';
 import { renderApp } from '../renderApp';
 import { getStat, getText, renderDashboard } from '../renderDashboard';
 
-// The timers of React Navigation and FlatList would otherwise fire outside `act`.
-jest.useFakeTimers();
-
 function renderTrips(setup: DeviceSetup = {}) {
   return renderApp({
     hasPhone: false,

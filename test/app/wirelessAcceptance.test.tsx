@@ -9,7 +9,7 @@ const CONNECTION_DURATION_MS = 5000;
 async function renderPausedSessionWithMusic() {
   const app = await renderWirelessApp();
   await app.advanceBy(CONNECTION_DURATION_MS);
-  await app.simulate(() => app.transport.getPhone().actions.playAudio('media'));
+  await app.simulateEvent(() => app.transport.getPhone().actions.playAudio('media'));
   await app.press('Open menu');
   await app.press('Pause');
   await app.advanceBy(10_000);
@@ -27,14 +27,15 @@ it('acceptance 1: accepting the safety notice shows a 6-digit code and waits for
 });
 
 it('acceptance 2: an accepted request shows Connecting, then Connected, and lists the phone', async () => {
-  const { press, sendPairRequest, simulate, advanceBy, navigate, phone } = await renderWirelessApp({
-    isFirstRun: true,
-  });
+  const { press, sendPairRequest, simulateEvent, advanceBy, navigate, phone } =
+    await renderWirelessApp({
+      isFirstRun: true,
+    });
   await press('I understand');
 
   await sendPairRequest();
   await press('Accept');
-  await simulate(phone.bond);
+  await simulateEvent(phone.bond);
   await advanceBy(3000);
   expect(getActiveScreenName()).toBe('Home');
   expect(screen.getByText('Connecting')).toBeOnTheScreen();
@@ -49,16 +50,16 @@ it('acceptance 2: an accepted request shows Connecting, then Connected, and list
 });
 
 it('acceptance 3: an unlock with the phone back in range connects without input', async () => {
-  const { device, services, phone, simulate, advanceBy } = await renderWirelessApp(
+  const { device, services, phone, simulateEvent, advanceBy } = await renderWirelessApp(
     {},
     ({ phone }) => phone.setInRange(false),
   );
-  await simulate(() => device.health.setHealth({ isCharging: false }));
-  await simulate(device.lifecycle.lockScreen);
+  await simulateEvent(() => device.health.setHealth({ isCharging: false }));
+  await simulateEvent(device.lifecycle.lockScreen);
   await advanceBy(600_000);
 
   phone.setInRange(true);
-  await simulate(device.lifecycle.unlockScreen);
+  await simulateEvent(device.lifecycle.unlockScreen);
   await advanceBy(CONNECTION_DURATION_MS);
 
   expect(getActiveScreenName()).toBe('Projection');
@@ -76,9 +77,10 @@ it('acceptance 4: Pause shows Home and keeps the music and the notification', as
 });
 
 it("acceptance 5: the notification's Resume returns to Projection with no new handshake", async () => {
-  const { device, services, transport, simulate, advanceBy } = await renderPausedSessionWithMusic();
+  const { device, services, transport, simulateEvent, advanceBy } =
+    await renderPausedSessionWithMusic();
 
-  await simulate(() => device.notifications.pressAction('resume'));
+  await simulateEvent(() => device.notifications.pressAction('resume'));
   await advanceBy(1000);
 
   expect(getActiveScreenName()).toBe('Projection');
@@ -87,10 +89,10 @@ it("acceptance 5: the notification's Resume returns to Projection with no new ha
 });
 
 it("opens Projection when the notification's Resume recreates the activity", async () => {
-  const { device, simulate, unmount, remount } = await renderPausedSessionWithMusic();
+  const { device, simulateEvent, unmount, remount } = await renderPausedSessionWithMusic();
   unmount();
 
-  await simulate(() => device.notifications.pressAction('resume'));
+  await simulateEvent(() => device.notifications.pressAction('resume'));
   await remount();
 
   expect(getActiveScreenName()).toBe('Projection');

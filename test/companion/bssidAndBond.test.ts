@@ -1,7 +1,8 @@
 import { FAKE_PHONE } from '../../dev/fakes/fakePairingLink';
+import { SECOND_PHONE } from '../secondPhone';
 
 import { createHiddenBssidHarness, createSetupHarness } from './createSetupHarness';
-import { BONDED_RECORD, SECOND_PHONE, WIFI_ONLY_RECORD } from './expectedRecords';
+import { BONDED_RECORD, WIFI_ONLY_RECORD } from './expectedRecords';
 
 describe('the BSSID check', () => {
   it('keeps the group if the head unit derives its BSSID', async () => {

@@ -1,12 +1,5 @@
 import { FAKE_PHONE } from '../../dev/fakes/fakePairingLink';
 
-export const SECOND_PHONE = {
-  name: 'Galaxy A55',
-  peerMac: '3a:66:77:88:99:00',
-  bluetoothAddress: 'A4:66:77:88:99:00',
-  ipAddress: '192.168.49.77',
-};
-
 export const WIFI_ONLY_RECORD = {
   id: expect.any(String),
   name: FAKE_PHONE.name,

@@ -3,9 +3,10 @@ import * as fc from 'fast-check';
 import { phonesRecord } from '@/store/phoneStore';
 
 import { getFuzzRunCount } from '../fuzz';
+import { SECOND_PHONE } from '../secondPhone';
 
 import { createHiddenBssidHarness, createSetupHarness } from './createSetupHarness';
-import { BONDED_RECORD, SECOND_PHONE, WIFI_ONLY_RECORD } from './expectedRecords';
+import { BONDED_RECORD, WIFI_ONLY_RECORD } from './expectedRecords';
 
 const WRONG_CODE = '000000';
 

@@ -26,13 +26,7 @@ import { createSeededRandom } from '../../dev/fakes/seededRandom';
 import { createSimulatedClock } from '../../dev/fakes/simulatedClock';
 import { createSimulatedPhone, type PhoneIdentity } from '../../dev/radios/simulatedPhone';
 import { createSimulatedRadios } from '../../dev/radios/simulatedRadios';
-
-export const SECOND_PHONE: PhoneIdentity = {
-  name: 'Galaxy S25',
-  peerMac: '3a:66:77:88:99:aa',
-  bluetoothAddress: 'A4:66:77:88:99:AA',
-  ipAddress: '192.168.49.57',
-};
+import { SECOND_PHONE } from '../secondPhone';
 
 export const createCredential = (): HeadUnitCredential => ({
   certificateChain: [Uint8Array.of(0x30, 0)],
@@ -166,3 +160,12 @@ export const createWirelessHarness = async (options?: { apiLevel: number }) =>
   addConnectionService(await createWirelessLinkSetup(options));
 
 export type WirelessHarness = Awaited<ReturnType<typeof createWirelessHarness>>;
+
+/** The real link, after a session that the user has ended with Exit. */
+export async function createExitedHarness() {
+  const harness = await createWirelessHarness();
+  await harness.startUntil({ status: 'connected' });
+  harness.connection.exit();
+  await harness.clock.advanceBy(1000);
+  return harness;
+}

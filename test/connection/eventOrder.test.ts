@@ -1,33 +1,34 @@
 import * as fc from 'fast-check';
 
 import { getFuzzRunCount } from '../fuzz';
+import { SECOND_PHONE } from '../secondPhone';
 
-import { createWirelessHarness, SECOND_PHONE } from './connectionHarness';
+import { createWirelessHarness } from './connectionHarness';
 
 const RECOVERY_DURATION_MS = 180_000;
 
-async function createWorld() {
+async function createTwoPhoneHarness() {
   const harness = await createWirelessHarness();
   const secondPhone = harness.addSecondPhone();
   harness.pairPhone(SECOND_PHONE);
   return { ...harness, secondPhone, hasExited: false };
 }
 
-type World = Awaited<ReturnType<typeof createWorld>>;
+type Harness = Awaited<ReturnType<typeof createTwoPhoneHarness>>;
 
 const EVENTS = {
   lock: ({ lifecycle }) => lifecycle.lockScreen(),
-  unlock(world) {
-    world.hasExited = false;
-    world.lifecycle.unlockScreen();
+  unlock(harness) {
+    harness.hasExited = false;
+    harness.lifecycle.unlockScreen();
   },
-  tap(world) {
-    world.hasExited = false;
-    world.connection.connect();
+  tap(harness) {
+    harness.hasExited = false;
+    harness.connection.connect();
   },
-  exit(world) {
-    world.hasExited = true;
-    world.connection.exit();
+  exit(harness) {
+    harness.hasExited = true;
+    harness.connection.exit();
   },
   pause: ({ connection }) => connection.pause(),
   resume: ({ connection }) => connection.resume(),
@@ -53,7 +54,7 @@ const EVENTS = {
     settings.setState(({ audioOutput }) => ({
       audioOutput: audioOutput === 'phone' ? 'device' : 'phone',
     })),
-} satisfies Record<string, (world: World) => void>;
+} satisfies Record<string, (harness: Harness) => void>;
 
 type Step = { event: keyof typeof EVENTS; delayMs: number | null };
 
@@ -66,16 +67,19 @@ const stepsArbitrary = fc.array(
   { maxLength: 25, size: 'max' },
 );
 
-async function runSteps(steps: Step[], checkWorld: (world: World) => void = () => undefined) {
-  const world = await createWorld();
-  world.connection.start();
+async function runSteps(
+  steps: Step[],
+  checkInvariants: (harness: Harness) => void = () => undefined,
+) {
+  const harness = await createTwoPhoneHarness();
+  harness.connection.start();
   for (const { event, delayMs } of steps) {
-    EVENTS[event](world);
+    EVENTS[event](harness);
     if (delayMs === null) continue;
-    await world.clock.advanceBy(delayMs);
-    checkWorld(world);
+    await harness.clock.advanceBy(delayMs);
+    checkInvariants(harness);
   }
-  return world;
+  return harness;
 }
 
 function checkProperty(predicate: (steps: Step[]) => Promise<void>) {
@@ -126,12 +130,14 @@ it('leaves no timeout, socket or listener once every phone is forgotten', () =>
 
 it('ends connected when a paired phone stays in range and connecting is allowed', () =>
   checkProperty(async (steps) => {
-    const world = await runSteps(steps);
-    EVENTS.wifiOn(world);
-    EVENTS.bluetoothOn(world);
-    EVENTS.phoneReturns(world);
-    if (world.hasExited) EVENTS.tap(world);
-    await world.clock.advanceBy(RECOVERY_DURATION_MS);
-    expect(world.getState().status).toMatch(/^(connected|paused)$/);
-    expect([...world.phone.record.violations, ...world.secondPhone.record.violations]).toEqual([]);
+    const harness = await runSteps(steps);
+    EVENTS.wifiOn(harness);
+    EVENTS.bluetoothOn(harness);
+    EVENTS.phoneReturns(harness);
+    if (harness.hasExited) EVENTS.tap(harness);
+    await harness.clock.advanceBy(RECOVERY_DURATION_MS);
+    expect(harness.getState().status).toMatch(/^(connected|paused)$/);
+    expect([...harness.phone.record.violations, ...harness.secondPhone.record.violations]).toEqual(
+      [],
+    );
   }));

@@ -65,7 +65,7 @@ describe.each([
   ['fake', createFakeSubject],
   ['wireless', createWirelessSubject],
 ])('PeerLink contract: %s link', (_name, createSubject) => {
-  async function setUp() {
+  async function setUpLink() {
     const subject = await createSubject();
     const { peerLink, clock } = subject;
     const events: string[] = [];
@@ -75,20 +75,20 @@ describe.each([
     peerLink.onPhoneExit(() => events.push('phoneExit'));
     peerLink.setListening(true);
 
-    const settle = () => clock.advanceBy(SETTLE_DURATION_MS);
-    return { ...subject, events, settle };
+    const waitUntilSettled = () => clock.advanceBy(SETTLE_DURATION_MS);
+    return { ...subject, events, waitUntilSettled };
   }
 
   async function setUpSession() {
-    const subject = await setUp();
+    const subject = await setUpLink();
     subject.peerLink.connect(OPTIONS);
-    await subject.settle();
+    await subject.waitUntilSettled();
     subject.events.length = 0;
     return subject;
   }
 
   async function setUpPairRequest() {
-    const subject = await setUp();
+    const subject = await setUpLink();
     const requests: PairRequest[] = [];
     subject.peerLink.onPairRequest((request) => requests.push(request));
     subject.peerLink.setPairingCode(PAIRING_CODE);
@@ -99,23 +99,23 @@ describe.each([
   }
 
   it('reports group formation and then the connection', async () => {
-    const { peerLink, events, settle } = await setUp();
+    const { peerLink, events, waitUntilSettled } = await setUpLink();
     peerLink.connect(OPTIONS);
-    await settle();
+    await waitUntilSettled();
     expect(events).toEqual(['groupFormed Pixel 9', 'connected Pixel 9']);
   });
 
   it('passes through the stages in order', async () => {
-    const { peerLink, settle } = await setUp();
+    const { peerLink, waitUntilSettled } = await setUpLink();
     const stages = new Set<string>();
     peerLink.onStageChange((stage) => stages.add(stage));
     peerLink.connect(OPTIONS);
-    await settle();
+    await waitUntilSettled();
     expect([...stages]).toEqual(['group', 'wake', 'bootstrap', 'join', 'handshake']);
   });
 
   it('emits nothing from within connect', async () => {
-    const { peerLink } = await setUp();
+    const { peerLink } = await setUpLink();
     const onStageChange = jest.fn();
     peerLink.onStageChange(onStageChange);
     peerLink.connect(OPTIONS);
@@ -123,57 +123,57 @@ describe.each([
   });
 
   it('ignores connect during a session', async () => {
-    const { peerLink, settle, getHandshakeCount } = await setUpSession();
+    const { peerLink, waitUntilSettled, getHandshakeCount } = await setUpSession();
     peerLink.connect(OPTIONS);
-    await settle();
+    await waitUntilSettled();
     expect(getHandshakeCount()).toBe(1);
   });
 
   it('reports an absent phone once', async () => {
-    const { peerLink, events, settle, removePhone } = await setUp();
+    const { peerLink, events, waitUntilSettled, removePhone } = await setUpLink();
     removePhone();
     peerLink.connect(OPTIONS);
-    await settle();
+    await waitUntilSettled();
     expect(events).toEqual(['error phoneNotFound']);
   });
 
   it('reports a refusal', async () => {
-    const { peerLink, events, settle, refuseAttempts } = await setUp();
+    const { peerLink, events, waitUntilSettled, refuseAttempts } = await setUpLink();
     refuseAttempts();
     peerLink.connect(OPTIONS);
-    await settle();
+    await waitUntilSettled();
     expect(events.at(-1)).toBe('error phoneRefused');
   });
 
   it('reports a lost session once', async () => {
-    const { events, settle, removePhone } = await setUpSession();
+    const { events, waitUntilSettled, removePhone } = await setUpSession();
     removePhone();
-    await settle();
+    await waitUntilSettled();
     expect(events).toEqual(['error connectionLost']);
   });
 
   it('reports an exit on the phone without an error', async () => {
-    const { events, settle, exitFromPhone } = await setUpSession();
+    const { events, waitUntilSettled, exitFromPhone } = await setUpSession();
     exitFromPhone();
-    await settle();
+    await waitUntilSettled();
     expect(events).toEqual(['phoneExit']);
   });
 
   it.each([0, 300, 1000, 1900])('is silent after a disconnect at %d ms', async (elapsedMs) => {
-    const { peerLink, clock, events, settle } = await setUp();
+    const { peerLink, clock, events, waitUntilSettled } = await setUpLink();
     peerLink.connect(OPTIONS);
     await clock.advanceBy(elapsedMs);
     peerLink.disconnect();
     events.length = 0;
-    await settle();
+    await waitUntilSettled();
     expect(events).toEqual([]);
   });
 
   it('connects again directly after a disconnect', async () => {
-    const { peerLink, events, settle } = await setUpSession();
+    const { peerLink, events, waitUntilSettled } = await setUpSession();
     peerLink.disconnect();
     peerLink.connect(OPTIONS);
-    await settle();
+    await waitUntilSettled();
     expect(events).toEqual(['groupFormed Pixel 9', 'connected Pixel 9']);
   });
 
@@ -186,10 +186,10 @@ describe.each([
   });
 
   it('keeps audio and hides video while paused', async () => {
-    const { peerLink, settle, playMusic } = await setUpSession();
+    const { peerLink, waitUntilSettled, playMusic } = await setUpSession();
     playMusic();
     peerLink.pauseProjection();
-    await settle();
+    await waitUntilSettled();
     expect(peerLink.getProjectionState()).toMatchObject({
       isVideoVisible: false,
       activeAudioChannels: ['media'],
@@ -197,45 +197,45 @@ describe.each([
   });
 
   it('resumes video without a new handshake', async () => {
-    const { peerLink, settle, getHandshakeCount } = await setUpSession();
+    const { peerLink, waitUntilSettled, getHandshakeCount } = await setUpSession();
     const visibilities: boolean[] = [];
     peerLink.onFrame((isVisible) => visibilities.push(isVisible));
     peerLink.pauseProjection();
-    await settle();
+    await waitUntilSettled();
     peerLink.resumeProjection();
-    await settle();
+    await waitUntilSettled();
     expect(visibilities).toEqual([false, true]);
     expect(getHandshakeCount()).toBe(1);
   });
 
   it('forwards touches', async () => {
-    const { peerLink, settle, getTouchCount } = await setUpSession();
+    const { peerLink, waitUntilSettled, getTouchCount } = await setUpSession();
     peerLink.sendTouch({ phase: 'down', pointerId: 0, x: 0.5, y: 0.5 });
     peerLink.sendTouch({ phase: 'up', pointerId: 0, x: 0.5, y: 0.5 });
-    await settle();
+    await waitUntilSettled();
     expect(getTouchCount()).toBe(2);
   });
 
   it('has statistics only during a session', async () => {
-    const { peerLink, settle } = await setUpSession();
+    const { peerLink, waitUntilSettled } = await setUpSession();
     expect((await peerLink.getStatistics())?.renderedFrameCount).toBeGreaterThan(0);
     peerLink.disconnect();
-    await settle();
+    await waitUntilSettled();
     expect(await peerLink.getStatistics()).toBeNull();
   });
 
   it('keeps the group after a disconnect until it is released', async () => {
-    const { peerLink, settle } = await setUpSession();
+    const { peerLink, waitUntilSettled } = await setUpSession();
     peerLink.disconnect();
-    await settle();
+    await waitUntilSettled();
     expect(peerLink.getLinkStatus().group).toMatchObject({ band: '5GHz' });
     peerLink.releaseGroup();
-    await settle();
+    await waitUntilSettled();
     expect(peerLink.getLinkStatus().group).toBeNull();
   });
 
   it('reports the start and the end of pairing', async () => {
-    const { peerLink } = await setUp();
+    const { peerLink } = await setUpLink();
     const changes: boolean[] = [];
     peerLink.onPairingChange((isPairing) => changes.push(isPairing));
     await peerLink.startAdvertising('Binnacle');

@@ -40,7 +40,7 @@ export function createSessionHarness(profile: Partial<SessionProfile> = {}) {
       await clock.advanceBy(0);
       expect(transport.record.violations).toEqual([]);
     },
-    /** Sends to the session without the phone's knowledge. */
+    /** Sends to the session directly, bypassing the phone simulator. */
     createInjector(channel: keyof typeof CHANNEL_IDS): SendMessage {
       return (messageId, schema, fields) =>
         transport.emitEvent({

@@ -5,8 +5,8 @@ import { startSimulatedRide } from './startSimulatedRide';
 
 const BERLIN_SUNSET_MS = Date.parse('2027-06-21T19:33:13Z');
 
-function startBeforeSunset(minutes: number) {
-  return startSimulatedRide({ epochMs: BERLIN_SUNSET_MS - minutes * 60_000 });
+function startBeforeSunset(durationMin: number) {
+  return startSimulatedRide({ epochMs: BERLIN_SUNSET_MS - durationMin * 60_000 });
 }
 
 describe('the headlight reminder', () => {
@@ -25,14 +25,14 @@ describe('the headlight reminder', () => {
     expect(getChimeCount()).toBe(1);
   });
 
-  it('stays away after a dismissal', async () => {
+  it('stays hidden after a dismissal', async () => {
     const { ride, waitSeconds } = await startBeforeSunset(25);
     ride.dismissHeadlightReminder();
     await waitSeconds(10);
     expect(ride.headlightReminder.getState().isVisible).toBe(false);
   });
 
-  it('hides by itself', async () => {
+  it('hides after its timeout', async () => {
     const { ride, waitSeconds } = await startBeforeSunset(25);
     await waitSeconds(REMINDER_VISIBLE_MS / 1000);
     expect(ride.headlightReminder.getState().isVisible).toBe(false);

@@ -63,7 +63,7 @@ describe('maxima', () => {
     expect(getMaxima().climbM).toBeLessThan(80);
   });
 
-  it('does not add a wandering altitude to the climb', async () => {
+  it('does not add altitude drift to the climb', async () => {
     const { simulator, waitSeconds, getMaxima } = await startRiding();
     for (const altitudeM of [38, 30, 38, 30, 38]) {
       simulator.setPosition({ altitudeM });

@@ -264,7 +264,7 @@ describe('power', () => {
     expect(simulator.getActiveSensors()).toEqual({ ...NO_SENSORS, location: true });
   });
 
-  it('finds the lean again after returning in the middle of a turn', async () => {
+  it('recovers the lean after returning in the middle of a turn', async () => {
     const { rideFor, setLifecycle, waitSeconds, getReadings } = await startSimulatedRide();
     await rideFor(6, { speedKmh: 60 });
     setLifecycle({ isForeground: false });

@@ -43,7 +43,7 @@ export async function startSimulatedRide(options: Options = {}) {
       await waitSeconds(3);
       return result;
     },
-    /** What a new process finds if this one is killed now and started `delayS` later. */
+    /** The initial state of a new process if this one is killed now and started `delayS` later. */
     getKilledState: (delayS = 0) => ({
       storedItems: Object.fromEntries(backend.items),
       epochMs: clock.getEpochMs() + delayS * 1000,

@@ -1,10 +1,7 @@
 import type { ConnectionStage } from '@/types/connection';
 
-import {
-  createCredential,
-  createFakeHarness,
-  SECOND_PHONE,
-} from '../../../test/connection/connectionHarness';
+import { createCredential, createFakeHarness } from '../../../test/connection/connectionHarness';
+import { SECOND_PHONE } from '../../../test/secondPhone';
 
 async function createConnectedHarness() {
   const harness = await createFakeHarness();

@@ -1,8 +1,8 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Dimensions } from 'react-native';
 
+import { createFakeLifecycle } from '../../../dev/fakes/fakeSystem';
 import type { SystemBarsModule } from '../../../modules/launcher';
-import { mockLifecycle } from '../../../test/android/mockLifecycle';
 import { mockNativeModule } from '../../../test/android/mockNativeModule';
 
 import { createDisplayService } from './display';
@@ -16,7 +16,7 @@ jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: async () => undefi
 
 function setUpDisplay() {
   const native = mockNativeModule<SystemBarsModule>('BinnacleSystemBars');
-  const lifecycle = mockLifecycle();
+  const lifecycle = createFakeLifecycle();
   return { native, lifecycle, display: createDisplayService(native, lifecycle) };
 }
 

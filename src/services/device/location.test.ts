@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 
-import { flushPromises } from '../../../test/android/mockNativeModule';
+import { flushPromises } from '../../../dev/fakes/simulatedClock';
 
 import { createLocationService } from './location';
 

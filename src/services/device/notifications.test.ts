@@ -2,9 +2,10 @@ import { AppRegistry } from 'react-native';
 
 import type { PermissionStatus, SessionNotification } from '@/types/system';
 
+import { createFakeLifecycle } from '../../../dev/fakes/fakeSystem';
+import { flushPromises } from '../../../dev/fakes/simulatedClock';
 import type { SessionServiceModule } from '../../../modules/peer-radio';
-import { mockLifecycle } from '../../../test/android/mockLifecycle';
-import { flushPromises, mockNativeModule } from '../../../test/android/mockNativeModule';
+import { mockNativeModule } from '../../../test/android/mockNativeModule';
 
 import { createNotificationService } from './notifications';
 
@@ -24,7 +25,7 @@ const NOTIFICATION: SessionNotification = {
 
 function setUpService(apiLevel = 34, status: PermissionStatus = 'granted') {
   const native = mockNativeModule<SessionServiceModule>('BinnacleSessionService');
-  const lifecycle = mockLifecycle();
+  const lifecycle = createFakeLifecycle();
   const service = createNotificationService({
     nativeSessionService: native,
     apiLevel,
@@ -37,12 +38,12 @@ function setUpService(apiLevel = 34, status: PermissionStatus = 'granted') {
     return native.start.mock.lastCall?.[0];
   }
 
-  function show(changes: Partial<SessionNotification> = {}) {
+  function showNotification(changes: Partial<SessionNotification> = {}) {
     service.showSessionNotification({ ...NOTIFICATION, ...changes });
     return getLastRequest();
   }
 
-  return { native, lifecycle, service, show, getLastRequest };
+  return { native, lifecycle, service, showNotification, getLastRequest };
 }
 
 beforeAll(() => {
@@ -57,13 +58,15 @@ it.each<[number, PermissionStatus, number]>([
   [32, 'denied', BASE_TYPES],
   [34, 'granted', BASE_TYPES | MICROPHONE_TYPE],
 ])('on API %d with permissions %s claims service types %d', async (apiLevel, status, expected) => {
-  expect(await setUpService(apiLevel, status).show()).toMatchObject({ serviceTypes: expected });
+  expect(await setUpService(apiLevel, status).showNotification()).toMatchObject({
+    serviceTypes: expected,
+  });
 });
 
 it('adds the microphone type only once the app is visible', async () => {
-  const { lifecycle, show, getLastRequest } = setUpService();
+  const { lifecycle, showNotification, getLastRequest } = setUpService();
   lifecycle.setForeground(false);
-  expect(await show()).toMatchObject({ serviceTypes: BASE_TYPES });
+  expect(await showNotification()).toMatchObject({ serviceTypes: BASE_TYPES });
 
   lifecycle.setForeground(true);
 
@@ -71,22 +74,22 @@ it('adds the microphone type only once the app is visible', async () => {
 });
 
 it('keeps the microphone type during an update in the background', async () => {
-  const { lifecycle, show } = setUpService();
-  await show();
+  const { lifecycle, showNotification } = setUpService();
+  await showNotification();
 
   lifecycle.setForeground(false);
 
-  expect(await show()).toMatchObject({ serviceTypes: BASE_TYPES | MICROPHONE_TYPE });
+  expect(await showNotification()).toMatchObject({ serviceTypes: BASE_TYPES | MICROPHONE_TYPE });
 });
 
 it('field case 18: holds no lock unless the notification asks for it', async () => {
-  expect(await setUpService().show({ holdsLocks: false })).toMatchObject({
+  expect(await setUpService().showNotification({ holdsLocks: false })).toMatchObject({
     holdsLocks: false,
   });
 });
 
 it('opens the activity for Resume only', async () => {
-  expect((await setUpService().show())?.actions).toMatchObject([
+  expect((await setUpService().showNotification())?.actions).toMatchObject([
     { id: 'resume', opensActivity: true },
     { id: 'disconnect', opensActivity: false },
   ]);

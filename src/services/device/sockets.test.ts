@@ -1,7 +1,8 @@
 import type { ByteStream } from '@/types/radios';
 
+import { flushPromises } from '../../../dev/fakes/simulatedClock';
 import type { SocketsModule } from '../../../modules/peer-radio';
-import { flushPromises, mockNativeModule } from '../../../test/android/mockNativeModule';
+import { mockNativeModule } from '../../../test/android/mockNativeModule';
 
 import { createSockets } from './sockets';
 
@@ -14,10 +15,10 @@ function setUpSockets() {
   const native = mockNativeModule<SocketsModule>('BinnacleSockets');
   native.createSocketId.mockReturnValue(SOCKET_ID);
   const sockets = createSockets(native);
-  const connect = () => sockets.connectTcp(ENDPOINT.address, ENDPOINT.port, 1000);
+  const connectStream = () => sockets.connectTcp(ENDPOINT.address, ENDPOINT.port, 1000);
   const sendByte = (value: number) =>
     native.sendEvent('onData', { socketId: SOCKET_ID, bytes: Uint8Array.of(value) });
-  return { native, sockets, connect, sendByte };
+  return { native, sockets, connectStream, sendByte };
 }
 
 function recordEvents(stream: ByteStream): string[] {
@@ -28,8 +29,8 @@ function recordEvents(stream: ByteStream): string[] {
 }
 
 it('holds early data and the close after it for the first subscription', async () => {
-  const { native, connect, sendByte } = setUpSockets();
-  const connecting = connect();
+  const { native, connectStream, sendByte } = setUpSockets();
+  const connecting = connectStream();
   sendByte(1);
   sendByte(2);
   native.sendEvent('onClose', { socketId: SOCKET_ID });
@@ -41,8 +42,8 @@ it('holds early data and the close after it for the first subscription', async (
 });
 
 it('delivers nothing after a local close', async () => {
-  const { native, connect, sendByte } = setUpSockets();
-  const stream = await connect();
+  const { native, connectStream, sendByte } = setUpSockets();
+  const stream = await connectStream();
   sendByte(1);
   const events = recordEvents(stream);
 
@@ -54,15 +55,23 @@ it('delivers nothing after a local close', async () => {
   expect(events).toEqual([]);
 });
 
-it('ignores a write and a second close on a closed stream', async () => {
-  const { native, connect } = setUpSockets();
-  const stream = await connect();
+it('ignores a write on a closed stream', async () => {
+  const { native, connectStream } = setUpSockets();
+  const stream = await connectStream();
 
   stream.close();
   stream.write(Uint8Array.of(1));
-  stream.close();
 
   expect(native.write).not.toHaveBeenCalled();
+});
+
+it('ignores a second close', async () => {
+  const { native, connectStream } = setUpSockets();
+  const stream = await connectStream();
+
+  stream.close();
+  stream.close();
+
   expect(native.close).toHaveBeenCalledTimes(1);
 });
 

@@ -106,7 +106,7 @@ it('survives any messages from a phone, and serves the next connection', async (
   );
 });
 
-it("breaks none of the phone's rules for any input, and always regains the picture", async () => {
+it("breaks none of the phone's rules for any input, and always regains the video", async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(headUnitStep, { maxLength: 60, size: 'max' }), async (steps) => {
       const harness = await createConnectedHarness();

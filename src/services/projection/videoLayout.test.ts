@@ -26,7 +26,7 @@ it('maps a point in the letterbox to the nearest edge of the content', () => {
   expect(mapToContentFraction(layout, { x: 160, y: 10 })).toEqual({ x: 0.25, y: 0 });
 });
 
-it('field case 3: never stretches the picture, and fits it to the view', () => {
+it('field case 3: never stretches the video, and fits it to the view', () => {
   const length = fc.integer({ min: 200, max: 4000 });
   const size = fc.record({ width: length, height: length });
 

@@ -2,10 +2,11 @@ import { BootstrapMessageId as MessageId, JoinStatus } from '@/services/projecti
 import type { ConnectionErrorCode } from '@/types/connection';
 
 import {
+  createExitedHarness,
   createWirelessHarness,
-  SECOND_PHONE,
   type WirelessHarness,
 } from '../../../test/connection/connectionHarness';
+import { SECOND_PHONE } from '../../../test/secondPhone';
 
 import { BLUETOOTH_UUIDS } from './bluetoothRecords';
 
@@ -114,9 +115,9 @@ describe('startup', () => {
   it.each<[string, (harness: WirelessHarness) => unknown]>([
     ['sends no version response', ({ phone }) => (phone.behavior.answersVersionRequest = false)],
     ['offers only the headset profile', ({ phone }) => (phone.behavior.handsFree = 'absent')],
-  ])('connects a phone that %s', async (_title, arrange) => {
+  ])('connects a phone that %s', async (_title, prepareHarness) => {
     const harness = await createWirelessHarness();
-    arrange(harness);
+    prepareHarness(harness);
     await harness.startUntil({ status: 'connected' });
     expect(harness.statuses).not.toContain('error');
   });
@@ -124,13 +125,6 @@ describe('startup', () => {
 
 describe('Bluetooth records', () => {
   const BOTH_UUIDS = [BLUETOOTH_UUIDS.projection, BLUETOOTH_UUIDS.handsFree];
-
-  async function createExitedHarness() {
-    const harness = await createHarnessAt({ status: 'connected' });
-    harness.connection.exit();
-    await harness.clock.advanceBy(1000);
-    return harness;
-  }
 
   it('retries a refused hands-free record twice', async () => {
     const { connection, bluetooth, phone, clock } = await createWirelessHarness();
@@ -281,9 +275,9 @@ describe('failures', () => {
     ],
     ['handshakeFailed', ({ transport }) => (transport.behavior.handshakeFailure = 'tlsError')],
     ['consentTimeout', ({ transport }) => (transport.behavior.consentDelayMs = Infinity)],
-  ])('reports %s (case %#)', async (expectedCode, arrange) => {
+  ])('reports %s (case %#)', async (expectedCode, prepareHarness) => {
     const harness = await createWirelessHarness();
-    arrange(harness);
+    prepareHarness(harness);
     await harness.startUntil({ status: 'error' }, 130_000);
     expect(harness.getState().errorCode).toBe(expectedCode);
   });
@@ -292,9 +286,9 @@ describe('failures', () => {
     ['bluetoothOff', ({ bluetooth }) => bluetooth.setEnabled(false)],
     ['bluetoothDenied', ({ permissions }) => permissions.setState({ bluetooth: 'denied' })],
     ['notBonded', ({ bluetooth, phone }) => bluetooth.removeBond(phone.identity.bluetoothAddress)],
-  ])('reports %s if the phone cannot be invited either', async (expectedCode, arrange) => {
+  ])('reports %s if the phone cannot be invited either', async (expectedCode, prepareHarness) => {
     const harness = await createWirelessHarness();
-    arrange(harness);
+    prepareHarness(harness);
     removePhone(harness);
     await harness.startUntil({ status: 'error' });
     expect(harness.getState().errorCode).toBe(expectedCode);

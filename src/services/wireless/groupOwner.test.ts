@@ -12,7 +12,7 @@ import { createNetworkProfileStore } from './networkProfile';
 
 const OBSERVED_BSSID = 'A2:00:11:22:33:44';
 
-async function setUp({ apiLevel = 34, storedItems = {} } = {}) {
+async function setUpOwner({ apiLevel = 34, storedItems = {} } = {}) {
   const clock = createSimulatedClock();
   const wifiDirect = createSimulatedWifiDirect(clock);
   const secureStorage = createMemoryStorage(storedItems);
@@ -35,7 +35,7 @@ async function setUp({ apiLevel = 34, storedItems = {} } = {}) {
 
 describe('creation', () => {
   it('requests channel 36 with a generated SSID and passphrase', async () => {
-    const { owner, wifiDirect } = await setUp();
+    const { owner, wifiDirect } = await setUpOwner();
     await owner.ensureGroup();
     expect(wifiDirect.record.groupConfigs).toEqual([
       {
@@ -47,13 +47,13 @@ describe('creation', () => {
   });
 
   it('uses the credentials of a version 1 record', async () => {
-    const { owner } = await setUp({ storedItems: { network: JSON.stringify(storedProfile) } });
+    const { owner } = await setUpOwner({ storedItems: { network: JSON.stringify(storedProfile) } });
     const { ssid, passphrase } = storedProfile.value;
     expect(await owner.ensureGroup()).toMatchObject({ ssid, passphrase });
   });
 
   it('leaves the configuration to the platform below API 29', async () => {
-    const { owner, wifiDirect } = await setUp({ apiLevel: 28 });
+    const { owner, wifiDirect } = await setUpOwner({ apiLevel: 28 });
     await owner.ensureGroup();
     expect(wifiDirect.record.groupConfigs).toEqual([null]);
   });
@@ -61,7 +61,7 @@ describe('creation', () => {
   it.each(['refused', 'stalls'] as const)(
     'falls back to any band if 5 GHz is "%s"',
     async (support) => {
-      const { owner, wifiDirect, clock } = await setUp();
+      const { owner, wifiDirect, clock } = await setUpOwner();
       wifiDirect.behavior.fiveGhzSupport = support;
       const group = owner.ensureGroup();
       await clock.advanceBy(16_000);
@@ -73,7 +73,7 @@ describe('creation', () => {
   );
 
   it('waits for group information that lags behind the callback', async () => {
-    const { owner, wifiDirect, clock } = await setUp();
+    const { owner, wifiDirect, clock } = await setUpOwner();
     wifiDirect.behavior.groupInfoDelayMs = 5000;
     const group = owner.ensureGroup();
     await clock.advanceBy(5000);
@@ -81,13 +81,13 @@ describe('creation', () => {
   });
 
   it('creates one group for concurrent requests', async () => {
-    const { owner, wifiDirect } = await setUp();
+    const { owner, wifiDirect } = await setUpOwner();
     await Promise.all([owner.ensureGroup(), owner.ensureGroup()]);
     expect(wifiDirect.record.groupConfigs).toHaveLength(1);
   });
 
   it('reuses the group of an earlier process', async () => {
-    const { owner, startOwner, wifiDirect, clock } = await setUp();
+    const { owner, startOwner, wifiDirect, clock } = await setUpOwner();
     await owner.ensureGroup();
     await clock.advanceBy(0);
     await startOwner().ensureGroup();
@@ -95,7 +95,7 @@ describe('creation', () => {
   });
 
   it("replaces another app's group", async () => {
-    const { owner, wifiDirect } = await setUp();
+    const { owner, wifiDirect } = await setUpOwner();
     await wifiDirect.createGroup({ ssid: 'DIRECT-ab-Other', passphrase: 'other-passphrase' });
     expect((await owner.ensureGroup()).ssid).toContain('Binnacle');
   });
@@ -103,7 +103,7 @@ describe('creation', () => {
 
 describe('holds', () => {
   it('does not release a group that pairing holds', async () => {
-    const { owner, wifiDirect, clock } = await setUp();
+    const { owner, wifiDirect, clock } = await setUpOwner();
     await owner.ensureGroup();
     owner.holdForPairing();
     owner.releaseGroup();
@@ -112,14 +112,14 @@ describe('holds', () => {
   });
 
   it('does not recreate a group that a session holds', async () => {
-    const { owner } = await setUp();
+    const { owner } = await setUpOwner();
     const group = await owner.ensureGroup();
     owner.holdForSession();
     expect(await owner.recreateGroup()).toBe(group);
   });
 
   it('removes a group with replaced credentials when its session ends', async () => {
-    const { owner, wifiDirect, clock } = await setUp();
+    const { owner, wifiDirect, clock } = await setUpOwner();
     await owner.ensureGroup();
     const releaseHold = owner.holdForSession();
     await owner.replaceCredentials();
@@ -132,7 +132,7 @@ describe('holds', () => {
 
 describe('BSSID', () => {
   async function setUpObservedGroup() {
-    const setup = await setUp();
+    const setup = await setUpOwner();
     setup.wifiDirect.behavior.bssidExposure = 'placeholder';
     await setup.owner.ensureGroup();
     setup.owner.recordObservedBssid(OBSERVED_BSSID);

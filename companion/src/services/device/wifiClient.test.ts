@@ -1,6 +1,6 @@
-import { createSimulatedClock } from '../../../../dev/fakes/simulatedClock';
+import { createSimulatedClock, flushPromises } from '../../../../dev/fakes/simulatedClock';
 import type { WifiDirectModule, WifiScanModule } from '../../../../modules/peer-radio';
-import { flushPromises, mockNativeModule } from '../../../../test/android/mockNativeModule';
+import { mockNativeModule } from '../../../../test/android/mockNativeModule';
 
 import { createWifiClient } from './wifiClient';
 

@@ -19,7 +19,7 @@ async function createNavigationHarness() {
     await deliverMessages();
     return session.getProjectionState().nextTurn;
   }
-  return { actions: phone.actions, inject: createInjector('navigation'), readNextTurn };
+  return { actions: phone.actions, injectMessage: createInjector('navigation'), readNextTurn };
 }
 
 async function createNavigatingHarness() {
@@ -83,9 +83,9 @@ it.each([
   ['keeps the distance of a repeated turn', 'Mill Lane', 250],
   ["does not show the previous turn's distance", 'Harbour Road', null],
 ])('%s', async (_name, name, expectedDistanceM) => {
-  const { inject, readNextTurn } = await createNavigatingHarness();
+  const { injectMessage, readNextTurn } = await createNavigatingHarness();
 
-  inject(NavigationMessageId.ROUTE_STATE, RouteStateSchema, {
+  injectMessage(NavigationMessageId.ROUTE_STATE, RouteStateSchema, {
     steps: [{ maneuver: { maneuverType: ManeuverType.NORMAL_RIGHT }, road: { name } }],
   });
 
@@ -93,9 +93,11 @@ it.each([
 });
 
 it('does not read an absent distance as 0 m', async () => {
-  const { inject, readNextTurn } = await createNavigatingHarness();
+  const { injectMessage, readNextTurn } = await createNavigatingHarness();
 
-  inject(NavigationMessageId.ROUTE_POSITION, RoutePositionSchema, { nextStep: { distance: {} } });
+  injectMessage(NavigationMessageId.ROUTE_POSITION, RoutePositionSchema, {
+    nextStep: { distance: {} },
+  });
 
   expect((await readNextTurn())?.distanceM).toBe(250);
 });

@@ -15,16 +15,22 @@ it('combines the play state and the track', async () => {
   });
 });
 
-it('bounds long text and reports blank text as absent', async () => {
+it('truncates long text', async () => {
   const { session, phone, deliverMessages } = await createConnectedHarness();
 
-  phone.actions.sendTrack({ title: 'a'.repeat(10_000), artist: ' ' });
+  phone.actions.sendTrack({ title: 'a'.repeat(10_000), artist: 'Example Band' });
   await deliverMessages();
 
-  expect(session.getProjectionState().playback).toMatchObject({
-    title: 'a'.repeat(200),
-    artist: null,
-  });
+  expect(session.getProjectionState().playback).toMatchObject({ title: 'a'.repeat(200) });
+});
+
+it('reports blank text as absent', async () => {
+  const { session, phone, deliverMessages } = await createConnectedHarness();
+
+  phone.actions.sendTrack({ title: 'First Track', artist: ' ' });
+  await deliverMessages();
+
+  expect(session.getProjectionState().playback).toMatchObject({ artist: null });
 });
 
 it('does not report a repeated play state as a change', async () => {

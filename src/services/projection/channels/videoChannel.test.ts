@@ -15,7 +15,7 @@ const DECODER_FAULT = { type: 'keyFrameNeeded', cause: 'decoderFault' } as const
 const FRAME_DROPPED = { type: 'keyFrameNeeded', cause: 'frameDropped' } as const;
 
 describe('pause and resume', () => {
-  it('field case 1: Pause releases focus and Resume restores the picture within 1 s', async () => {
+  it('field case 1: Pause releases focus and Resume restores the video within 1 s', async () => {
     const { clock, transport, session, phone, deliverMessages } = await createConnectedHarness();
     const visibilityChanges = collectEvents(session.onFrame);
 
@@ -116,7 +116,7 @@ describe('surface', () => {
 });
 
 describe('recovery', () => {
-  it('field case 2: one focus cycle restores the picture after a decoder fault', async () => {
+  it('field case 2: one focus cycle restores the video after a decoder fault', async () => {
     const { clock, transport, session, phone } = await createConnectedHarness();
     const visibilityChanges = collectEvents(session.onFrame);
 
@@ -172,7 +172,7 @@ describe('recovery', () => {
   });
 });
 
-describe('decoder faults before the first picture', () => {
+describe('decoder faults before the first frame', () => {
   async function countFocusCycles(faultCount: number) {
     const clock = createSimulatedClock();
     const onFocusRelease = jest.fn();
