@@ -40,7 +40,7 @@ export type LinkScript = PairingScript & {
 };
 
 /** What the head unit sent. */
-export type LinkRecord = {
+type LinkRecord = {
   touches: TouchChange[];
   keys: HardwareKeyEvent[];
   locations: LocationFix[];
@@ -146,8 +146,8 @@ export function createFakePeerLink(dependencies: Dependencies): FakePeerLink {
     script.playback = playback;
     if (phase !== 'session') return;
     projection.update({ playback });
-    const playsHere = record.profile?.audioOutput === 'device';
-    projection.setAudioActive('media', playsHere && playback?.state === 'playing');
+    const playsOnDevice = record.profile?.audioOutput === 'device';
+    projection.setAudioActive('media', playsOnDevice && playback?.state === 'playing');
   }
 
   function setPaused(isPaused: boolean) {

@@ -1,4 +1,4 @@
-// Plays Android's part for a keyboard: reports keys, moves the focus and handles Back.
+// Emulates Android's key handling: reports keys, moves the focus and handles Back.
 import { KeyCode } from '@/services/input/keyCodes';
 
 import type { FakeDevice } from '../fakes/fakeDevice';

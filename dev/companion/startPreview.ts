@@ -12,7 +12,7 @@ import { createSimulatedHeadUnit } from './simulatedHeadUnit';
 
 const USER_REACTION_MS = 2000;
 
-/** Plays the head unit's user: logs each code, accepts each request and reopens Pairing. */
+/** Simulates the head unit's user: logs each code, accepts each request and reopens Pairing. */
 function operateHeadUnit(pairing: PairingService, clock: Clock) {
   function reopenPairing() {
     pairing.close();

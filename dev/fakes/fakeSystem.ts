@@ -12,7 +12,7 @@ import type {
 import { createEmitter } from '@/utils/createEmitter';
 
 // Each fake implements its interface from src/types/system.ts, records what the app asked for in
-// public fields, and has extra methods that play the part of Android or the user.
+// public fields, and has extra methods that simulate Android or the user.
 
 export function createFakePermissions() {
   const permissions = {

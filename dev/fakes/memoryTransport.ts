@@ -22,7 +22,7 @@ const DEFAULT_PHONE_ADDRESS = '192.168.49.20';
 /** One key frame per `MediaStart`, which is what a phone sends for a static screen. */
 const STATIC_VIDEO_CLIP: MediaClip = { packets: [Uint8Array.of(0, 0, 0, 1, 0x65)], intervalMs: 0 };
 
-export type MemoryTransportBehavior = PhoneBehavior & {
+type MemoryTransportBehavior = PhoneBehavior & {
   /** From `connected` to `secured` or `handshakeFailure`. */
   handshakeDurationMs: number;
   /** Ends the handshake with this reason, for example `certificateRejected` or `versionRefused`. */
@@ -33,7 +33,7 @@ export type MemoryTransportBehavior = PhoneBehavior & {
   isMicrophoneAvailable: boolean;
 };
 
-export type MemoryTransportRecord = {
+type MemoryTransportRecord = {
   handshakeCount: number;
   /** Protocol rules that the head unit broke. The phone closes the connection on each. */
   violations: string[];
@@ -99,7 +99,7 @@ export function createMemoryTransport({ clock }: { clock: Clock }): MemoryTransp
   let isSurfaceAvailable = true;
 
   /** Delivery is asynchronous and ordered, as on a socket, and ends with the connection. */
-  async function deliver(target: Connection | null, action: () => void) {
+  async function scheduleDelivery(target: Connection | null, action: () => void) {
     await Promise.resolve();
     if (target && target === connection) action();
   }
@@ -118,7 +118,7 @@ export function createMemoryTransport({ clock }: { clock: Clock }): MemoryTransp
 
   function send(message: OutboundMessage) {
     const phone = connection?.phone;
-    void deliver(connection, () => phone?.receiveMessage(message));
+    void scheduleDelivery(connection, () => phone?.receiveMessage(message));
   }
 
   function receiveMessage(source: Connection, { channelId, messageId, payload }: TransportMessage) {
@@ -147,8 +147,8 @@ export function createMemoryTransport({ clock }: { clock: Clock }): MemoryTransp
       clock,
       behavior,
       videoClip: STATIC_VIDEO_CLIP,
-      sendMessage: (message) => deliver(target, () => receiveMessage(target, message)),
-      closeConnection: () => deliver(target, () => closeConnection('peerClosed')),
+      sendMessage: (message) => scheduleDelivery(target, () => receiveMessage(target, message)),
+      closeConnection: () => scheduleDelivery(target, () => closeConnection('peerClosed')),
       onViolation(error) {
         record.violations.push(String(error));
         closeConnection('peerClosed');
@@ -185,7 +185,7 @@ export function createMemoryTransport({ clock }: { clock: Clock }): MemoryTransp
       if (connection || !behavior.isServerRunning) throw createCodedError('ERR_CONNECT_FAILED');
       openConnection(options.address);
     },
-    close: () => deliver(connection, () => closeConnection('localClose')),
+    close: () => scheduleDelivery(connection, () => closeConnection('localClose')),
     send,
     setMediaRoutes(routes) {
       record.routes = routes;

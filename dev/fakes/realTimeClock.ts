@@ -1,7 +1,7 @@
 import type { Clock } from '@/types/clock';
 
-/** After `pause`, time stands still and no timeout fires. */
-export type RealTimeClock = Clock & { pause(): void };
+/** After `pause`, time does not advance and no timeout fires. */
+type RealTimeClock = Clock & { pause(): void };
 
 /** A clock on JavaScript timers whose wall time starts at `startEpochMs`. */
 export function createRealTimeClock(startEpochMs = Date.now()): RealTimeClock {

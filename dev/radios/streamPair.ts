@@ -4,7 +4,7 @@ import { createEmitter } from '@/utils/createEmitter';
 export type StreamPair = {
   headUnit: ByteStream;
   phone: ByteStream;
-  /** Fails the link: both ends receive `onClose`. */
+  /** Fails the link: both ends receiveInput `onClose`. */
   drop(): void;
 };
 
@@ -52,12 +52,12 @@ function createStreamEnd(remoteAddress: string, sendToPeer: (input: Uint8Array |
     },
   };
 
-  function receive(input: Uint8Array | 'close') {
+  function receiveInput(input: Uint8Array | 'close') {
     inputs.push(input);
     void Promise.resolve().then(deliverInputs);
   }
 
-  return { stream, receive };
+  return { stream, receiveInput };
 }
 
 /** `onEnd` is called once, when either end closes or the link is dropped. */
@@ -65,7 +65,7 @@ export function createStreamPair(phoneAddress: string, onEnd?: () => void): Stre
   let hasEnded = false;
 
   function forwardInput(target: 'headUnit' | 'phone', input: Uint8Array | 'close') {
-    ends[target].receive(input);
+    ends[target].receiveInput(input);
     if (input !== 'close' || hasEnded) return;
     hasEnded = true;
     onEnd?.();

@@ -13,7 +13,7 @@ import {
 
 const STEP_S = 0.002;
 const REST_SEGMENT = { durationS: 4 };
-const IDLE_VIBRATION_SHARE = 0.25;
+const IDLE_VIBRATION_FRACTION = 0.25;
 const BUMP_DURATION_S = 0.1;
 const AXLE_DELAY_S = 0.2;
 
@@ -84,7 +84,7 @@ export function generateRide(segments: RideSegment[], overrides: RideConditions)
     return (value: Triple, noiseDeviation: number, isRiding: boolean) => {
       const [x, y, z] = convertToDeviceAxes(value, conditions.pose).map((component, axis) => {
         const { scale, bias, ridingBias } = axes[axis]!;
-        const noise = getNoise(noiseDeviation * (isRiding ? 1 : IDLE_VIBRATION_SHARE));
+        const noise = getNoise(noiseDeviation * (isRiding ? 1 : IDLE_VIBRATION_FRACTION));
         return component * scale + bias + (isRiding ? ridingBias : 0) + noise;
       }) as Triple;
       return { x, y, z };

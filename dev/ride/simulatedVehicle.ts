@@ -3,7 +3,7 @@ import { clamp } from '@/utils/clamp';
 
 import { getBalancedYawRate, type VehicleState } from './vehicleModel';
 
-/** What the rider aims for. The vehicle approaches each value smoothly. */
+/** The target values. The vehicle approaches each value smoothly. */
 export type RideCommand = {
   speedKmh: number;
   leanDeg: number;

@@ -40,9 +40,9 @@ export type OutboundMessage = TransportMessage & {
   urgent?: boolean;
 };
 
-export type AudioUsage = 'media' | 'guidance' | 'system';
+type AudioUsage = 'media' | 'guidance' | 'system';
 
-export type VideoRoute = {
+type VideoRoute = {
   kind: 'video';
   channelId: number;
   /** The largest advertised frame size. The decoder reads the actual size from the stream. */
@@ -51,7 +51,7 @@ export type VideoRoute = {
 };
 
 /** 16-bit PCM. */
-export type AudioRoute = {
+type AudioRoute = {
   kind: 'audio';
   channelId: number;
   usage: AudioUsage;
@@ -62,7 +62,7 @@ export type AudioRoute = {
 export type MediaRoute = VideoRoute | AudioRoute;
 
 /** 16-bit mono PCM. */
-export type MicrophoneOptions = {
+type MicrophoneOptions = {
   channelId: number;
   sampleRateHz: number;
   maxUnacked: number;
@@ -100,7 +100,7 @@ export type TransportEvent =
    * the microphone's `MediaAck`. `MediaStart` and `MediaStop` are included.
    */
   | ({ type: 'message' } & TransportMessage)
-  /** A picture was rendered for the first time since `MediaStart` or `keyFrameNeeded`. */
+  /** A frame was rendered for the first time since `MediaStart` or `keyFrameNeeded`. */
   | { type: 'firstFrame' }
   /** Video is frozen until a key frame arrives. Sent once, until `MediaStart` or a key frame. */
   | { type: 'keyFrameNeeded'; cause: KeyFrameCause }

@@ -74,7 +74,7 @@ export function startBondClient(options: Options): BondClient {
     });
   }
 
-  function finish(hasBluetoothBond: boolean | null) {
+  function finishBonding(hasBluetoothBond: boolean | null) {
     if (!scope.signal.aborted) onFinished(hasBluetoothBond);
   }
 
@@ -82,7 +82,7 @@ export function startBondClient(options: Options): BondClient {
     let result = await channel.receive();
     while ('message' in result) {
       const { message } = result;
-      if (message.type === 'finished') return finish(message.hasBluetoothBond);
+      if (message.type === 'finished') return finishBonding(message.hasBluetoothBond);
       // The invitation is repeated when the head unit's user asks again to be discoverable.
       if (message.type === 'bondInvitation') {
         const isFirstInvitation = invitation === null;
@@ -91,7 +91,7 @@ export function startBondClient(options: Options): BondClient {
       }
       result = await channel.receive();
     }
-    finish(hasCreatedBond ? true : null);
+    finishBonding(hasCreatedBond ? true : null);
   }
 
   void readMessages();
@@ -102,7 +102,7 @@ export function startBondClient(options: Options): BondClient {
       cancelAttempt();
       channel.send({ type: 'bondSkipped' });
       // The head unit's `finished` normally ends the step first.
-      scope.startTimeout(SKIP_TIMEOUT_MS, () => finish(false));
+      scope.startTimeout(SKIP_TIMEOUT_MS, () => finishBonding(false));
     },
   };
 }

@@ -18,7 +18,7 @@ export type DiscoveredService = {
 
 export type JoinedGroup = { ssid: string; ownerIpAddress: string };
 
-export type ScannedNetwork = {
+type ScannedNetwork = {
   ssid: string;
   bssid: string;
   /** Time since the radio last saw the network. Android also returns cached results. */
@@ -52,7 +52,7 @@ export type BluetoothClient = {
   startDiscovery(): Promise<void>;
   /** Never rejects. */
   stopDiscovery(): Promise<void>;
-  /** Resolves when the bond exists; rejects if either user refuses or Android gives up. */
+  /** Resolves when the bond exists; rejects if either user refuses or Android times out. */
   createBond(address: string): Promise<void>;
 };
 

@@ -55,7 +55,7 @@ export function generateVideoClip(durationS: number, bitRateKbps = 4000): MediaC
   };
 }
 
-/** Decodes H.264 and returns its number of pictures. Throws on any decoding error. */
+/** Decodes H.264 and returns its number of frames. Throws on any decoding error. */
 export function countDecodedFrames(stream: Uint8Array) {
   const checksums = runFfmpeg('-xerror -err_detect explode -f h264 -i - -f framecrc -', stream);
   return String(checksums).match(/^0,/gm)?.length ?? 0;

@@ -30,7 +30,7 @@ const PROFILE_SETTINGS = ['audioOutput', 'videoQuality', 'controlSize'] as const
 /** Resume can create the activity, whose screens subscribe only after the request. */
 const RESUME_REPLAY_WINDOW_MS = 5000;
 
-export type ConnectionDependencies = {
+type ConnectionDependencies = {
   peerLink: PeerLink;
   clock: Clock;
   lifecycle: LifecycleService;
@@ -72,7 +72,7 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
   const { store } = machine;
   const diagnostics = createDiagnostics({ peerLink, clock, store });
   const hasSession = () => selectHasSession(store.getState());
-  const isPhoneEngaged = () => hasSession() || store.getState().status === 'connecting';
+  const isConnectingOrConnected = () => hasSession() || store.getState().status === 'connecting';
 
   function createAttemptOptions(): AttemptOptions | null {
     const { credential } = credentials.getState();
@@ -88,7 +88,7 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
   }
 
   function connect() {
-    if (isPhoneEngaged()) return;
+    if (isConnectingOrConnected()) return;
     hasExited = false;
     machine.restart();
   }
@@ -122,19 +122,19 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
 
   async function forgetPhone(phoneId: string) {
     if (!phones.getPhone(phoneId)) return;
-    const { phoneId: engagedPhoneId } = store.getState();
-    const keepsSession = hasSession() && engagedPhoneId !== phoneId;
+    const { phoneId: activePhoneId } = store.getState();
+    const keepsSession = hasSession() && activePhoneId !== phoneId;
     if (!keepsSession) {
       machine.stop();
       machine.setPaused(false);
     }
     phones.removePhone(phoneId);
     await peerLink.replaceNetworkCredentials();
-    if (!isPhoneEngaged()) machine.restart();
+    if (!isConnectingOrConnected()) machine.restart();
   }
 
   /** Skips the backoff after a change that may have removed the cause of the last failure. */
-  function retryAfterFix() {
+  function retryWithoutBackoff() {
     const { errorCode } = store.getState();
     if (errorCode === null || isCertificateError(errorCode)) return;
     store.setState({ errorCode: null });
@@ -174,7 +174,7 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
   function handleSettingsChange(state: Settings, previousState: Settings) {
     if (state.videoQuality !== previousState.videoQuality) videoQuality.reset();
     const hasProfileChanged = PROFILE_SETTINGS.some((key) => state[key] !== previousState[key]);
-    const isLinkActive = isPhoneEngaged() || store.getState().status === 'searching';
+    const isLinkActive = isConnectingOrConnected() || store.getState().status === 'searching';
     if (hasProfileChanged && isLinkActive) machine.restart();
   }
 
@@ -196,7 +196,7 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
         (status.isWifiOn && !previousStatus.isWifiOn) ||
         (status.isBluetoothOn && !previousStatus.isBluetoothOn);
       previousStatus = status;
-      if (wasRadioEnabled) retryAfterFix();
+      if (wasRadioEnabled) retryWithoutBackoff();
     });
   }
 
@@ -235,12 +235,12 @@ export function createConnectionService(dependencies: ConnectionDependencies): C
     peerLink.onPairingChange(handlePairingChange);
     lifecycle.onUnlock(handleUnlock);
     lifecycle.onForegroundChange((isForeground) => {
-      // The location switch has no event, so a return from the system settings stands in for one.
-      if (isForeground && store.getState().errorCode === 'locationOff') retryAfterFix();
+      // The location switch has no event, so a return from the system settings replaces one.
+      if (isForeground && store.getState().errorCode === 'locationOff') retryWithoutBackoff();
     });
     phones.subscribe(handlePhonesChange);
     settings.subscribe(handleSettingsChange);
-    permissions.subscribe(retryAfterFix);
+    permissions.subscribe(retryWithoutBackoff);
     watchCredential();
     watchRadios();
     watchPower();

@@ -19,10 +19,10 @@ type Dependencies = {
 /** Calls `onStandby` after five minutes with the screen off, on battery and without a session. */
 export function watchStandby({ clock, lifecycle, health, store, onStandby }: Dependencies) {
   const timer = createTimer(clock);
-  let isCounting = false;
+  let hasStartedTimer = false;
   let isDue = false;
 
-  function isUnused() {
+  function isIdleOnBattery() {
     const isPowered = health.getHealth().isCharging;
     return !lifecycle.isScreenOn() && !isPowered && !selectHasSession(store.getState());
   }
@@ -33,12 +33,12 @@ export function watchStandby({ clock, lifecycle, health, store, onStandby }: Dep
   }
 
   function updateStandby() {
-    if (!isUnused()) {
+    if (!isIdleOnBattery()) {
       timer.cancel();
-      isCounting = false;
+      hasStartedTimer = false;
       isDue = false;
-    } else if (!isCounting) {
-      isCounting = true;
+    } else if (!hasStartedTimer) {
+      hasStartedTimer = true;
       timer.start(STANDBY_DELAY_MS, markDue);
     } else if (isDue && store.getState().status !== 'connecting') {
       isDue = false;
@@ -50,7 +50,7 @@ export function watchStandby({ clock, lifecycle, health, store, onStandby }: Dep
   health.onHealthChange(updateStandby);
   store.subscribe((state, previousState) => {
     // An attempt that ends standby, such as a phone's arrival, gets the full delay again.
-    if (previousState.status === 'idle' && state.status !== 'idle') isCounting = false;
+    if (previousState.status === 'idle' && state.status !== 'idle') hasStartedTimer = false;
     updateStandby();
   });
   updateStandby();

@@ -6,11 +6,11 @@ const AUTO_RESOLUTIONS: VideoResolution[] = ['1080p', '720p', '480p'];
 const EARLY_DROP_DURATION_MS = 30_000;
 const EARLY_DROPS_PER_STEP = 3;
 
-export type VideoQualityPolicy = {
+type VideoQualityPolicy = {
   selectResolution(
     setting: Settings['videoQuality'],
     band: WifiBand,
-    screenPx: Size,
+    screenSizePx: Size,
   ): VideoResolution;
   recordSessionLoss(sessionDurationMs: number): void;
   reset(): void;
@@ -22,9 +22,10 @@ export function createVideoQualityPolicy(): VideoQualityPolicy {
   let stepDownCount = 0;
 
   return {
-    selectResolution(setting, band, screenPx) {
+    selectResolution(setting, band, screenSizePx) {
       if (setting !== 'auto') return setting;
-      const benefitsFrom1080p = band === '5GHz' && Math.min(screenPx.width, screenPx.height) > 720;
+      const benefitsFrom1080p =
+        band === '5GHz' && Math.min(screenSizePx.width, screenSizePx.height) > 720;
       return AUTO_RESOLUTIONS[(benefitsFrom1080p ? 0 : 1) + stepDownCount] ?? '480p';
     },
     recordSessionLoss(sessionDurationMs) {

@@ -21,7 +21,7 @@ export type CertificateSummary = Pick<
   source: 'imported' | 'build';
 };
 
-export type CredentialState = {
+type CredentialState = {
   credential: HeadUnitCredential | null;
   /** Null exactly when `credential` is null. */
   summary: CertificateSummary | null;
@@ -35,8 +35,6 @@ export type ImportResult =
   /** Pass `blocks` to the next `importFiles` call, which selects the other half. */
   | { status: 'incomplete'; errorCode: 'keyMissing' | 'certificateMissing'; blocks: PemBlock[] }
   | { status: 'refused'; errorCode: CredentialErrorCode };
-
-export type CredentialService = ReturnType<typeof createCredentialService>;
 
 type Dependencies = Pick<DeviceServices, 'buildInfo' | 'files' | 'secureStorage'>;
 
@@ -63,9 +61,12 @@ function createState(
   };
 }
 
-function assertFileSize(size: number) {
-  if (size > MAX_FILE_SIZE_BYTES) {
-    throw new CredentialError('fileTooLarge', `Size ${size} exceeds ${MAX_FILE_SIZE_BYTES} bytes.`);
+function assertFileSize(sizeBytes: number) {
+  if (sizeBytes > MAX_FILE_SIZE_BYTES) {
+    throw new CredentialError(
+      'fileTooLarge',
+      `Size ${sizeBytes} exceeds ${MAX_FILE_SIZE_BYTES} bytes.`,
+    );
   }
 }
 

@@ -15,7 +15,7 @@ type Dependencies = {
 };
 
 // Each line is built from named enums, booleans and measurements. No name, address, position,
-// secret or exception text has a way in, so the log needs no redaction.
+// secret or exception text can enter it, so the log needs no redaction.
 function formatConnectionState({ status, stage, errorCode }: ConnectionState) {
   return `status=${status} stage=${stage} error=${errorCode}`;
 }

@@ -17,10 +17,10 @@ export type BondStep = { requestBond(): Promise<void>; skip(): void };
 export function startBondStep({ bluetooth, channel, onFinished }: Options): BondStep {
   let isFinished = false;
   const unsubscribe = bluetooth.onBondChange(({ address, state }) => {
-    if (state === 'bonded') finish(address);
+    if (state === 'bonded') finishBonding(address);
   });
 
-  function finish(bluetoothAddress: string | null) {
+  function finishBonding(bluetoothAddress: string | null) {
     if (isFinished) return;
     isFinished = true;
     unsubscribe();
@@ -33,14 +33,14 @@ export function startBondStep({ bluetooth, channel, onFinished }: Options): Bond
   async function adoptExistingBond(bluetoothName: string) {
     const bondedDevices = await bluetooth.getBondedDevices();
     const [match, ...otherMatches] = bondedDevices.filter(({ name }) => name === bluetoothName);
-    if (match && otherMatches.length === 0) finish(match.address);
+    if (match && otherMatches.length === 0) finishBonding(match.address);
   }
 
   async function readMessages(openChannel: ServerChannel) {
     let result = await openChannel.receive();
     while ('message' in result) {
       const { message } = result;
-      if (message.type === 'bondSkipped') finish(null);
+      if (message.type === 'bondSkipped') finishBonding(null);
       if (message.type === 'alreadyBonded' && message.bluetoothName) {
         await adoptExistingBond(message.bluetoothName);
       }
@@ -58,5 +58,5 @@ export function startBondStep({ bluetooth, channel, onFinished }: Options): Bond
   }
 
   if (channel) void readMessages(channel);
-  return { requestBond, skip: () => finish(null) };
+  return { requestBond, skip: () => finishBonding(null) };
 }

@@ -13,7 +13,7 @@ const ACKNOWLEDGEMENT_TIMEOUT_MS = 3000;
 export type BssidReport = { bssid: string | null; channel: ServerChannel };
 
 /** `channel` is null if the companion did not return to the recreated group. */
-export type BssidCheckResult = { bssidStatus: BssidStatus; channel: ServerChannel | null };
+type BssidCheckResult = { bssidStatus: BssidStatus; channel: ServerChannel | null };
 
 type Options = {
   groupOwner: GroupOwner;
@@ -59,7 +59,7 @@ export function createBssidCheck(options: Options) {
     return report;
   }
 
-  async function run({ bssid, channel }: BssidReport): Promise<BssidCheckResult> {
+  async function runCheck({ bssid, channel }: BssidReport): Promise<BssidCheckResult> {
     if (await groupOwner.detectBssid()) return { bssidStatus: 'derived', channel };
     if (bssid === null || signal.aborted) return { bssidStatus: 'unknown', channel };
     groupOwner.recordObservedBssid(bssid);
@@ -81,5 +81,5 @@ export function createBssidCheck(options: Options) {
   }
 
   signal.addEventListener('abort', () => resolveReport?.(null));
-  return { run, submitReport };
+  return { runCheck, submitReport };
 }

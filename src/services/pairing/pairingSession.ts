@@ -108,7 +108,7 @@ export function createPairingSession(options: Options) {
   }
 
   async function completePairing(firstReport: BssidReport) {
-    const { bssidStatus, channel } = await bssidCheck.run(firstReport);
+    const { bssidStatus, channel } = await bssidCheck.runCheck(firstReport);
     advertiser.withdraw();
     if (signal.aborted) return channel?.close();
 

@@ -19,14 +19,14 @@ export function appendSample<Sample>(samples: readonly Sample[], sample: Sample)
   return [...samples.filter((_, index) => index % 2 === 0 || index >= firstKeptIndex), sample];
 }
 
-/** Keeps the first sample of each equal share of the distance, and the last sample. */
+/** Keeps the first sample of each equal distance interval, and the last sample. */
 export function reduceProfile(samples: StoredSample[]): StoredSample[] {
   if (samples.length <= MAX_FINISHED_SAMPLE_COUNT) return samples;
   const lastIndex = samples.length - 1;
-  const shareM = Math.max(samples[lastIndex]![2], 1) / (MAX_FINISHED_SAMPLE_COUNT - 2);
-  const getShareIndex = (index: number) => Math.floor(samples[index]![2] / shareM);
+  const intervalLengthM = Math.max(samples[lastIndex]![2], 1) / (MAX_FINISHED_SAMPLE_COUNT - 2);
+  const getIntervalIndex = (index: number) => Math.floor(samples[index]![2] / intervalLengthM);
   return samples.filter(
     (_, index) =>
-      index === 0 || index === lastIndex || getShareIndex(index) > getShareIndex(index - 1),
+      index === 0 || index === lastIndex || getIntervalIndex(index) > getIntervalIndex(index - 1),
   );
 }

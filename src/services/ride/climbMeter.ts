@@ -1,10 +1,10 @@
 import { STANDSTILL_SPEED_MPS } from './rideConstants';
 
-/** Satellite altitude wanders by several metres, which must not add up to a climb. */
+/** Satellite altitude drifts by several metres, which must not add up to a climb. */
 const HYSTERESIS_M = 10;
 
 /** Returns the ascent that `altitudeM` adds. */
-export type MeasureAscent = (altitudeM: number, speedMps: number) => number;
+type MeasureAscent = (altitudeM: number, speedMps: number) => number;
 
 /** An ascent counts, in full, once it exceeds the hysteresis. */
 export function createClimbMeter(): MeasureAscent {

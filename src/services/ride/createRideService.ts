@@ -147,7 +147,7 @@ export function createRideService(dependencies: RideDependencies): RideService {
     }
   }
 
-  /** Behind another app, only a trip in progress keeps the receiver on. Nothing outlasts the screen. */
+  /** Behind another app, only a trip in progress keeps the receiver on. Screen off stops it. */
   function updateActivity() {
     const isAwake = lifecycleSubscriptions.length > 0 && lifecycle.isScreenOn();
     const isInFront = isAwake && lifecycle.isForeground();

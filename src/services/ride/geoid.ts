@@ -5,7 +5,7 @@ import geoidGrid from './geoidGrid.json';
 /** Rows run from latitude -90 to 90, and columns from longitude -180 to 180, both inclusive. */
 export type GeoidGrid = { stepDeg: number; heightsM: number[][] };
 
-function interpolate(position: number, count: number, getValue: (index: number) => number) {
+function interpolateLinearly(position: number, count: number, getValue: (index: number) => number) {
   const index = clamp(Math.floor(position), 0, count - 2);
   const lowerValue = getValue(index);
   return lowerValue + (getValue(index + 1) - lowerValue) * (position - index);
@@ -16,9 +16,9 @@ export function interpolateGeoidHeightM(
   latitudeDeg: number,
   longitudeDeg: number,
 ): number {
-  return interpolate((latitudeDeg + 90) / stepDeg, heightsM.length, (rowIndex) => {
+  return interpolateLinearly((latitudeDeg + 90) / stepDeg, heightsM.length, (rowIndex) => {
     const row = heightsM[rowIndex]!;
-    return interpolate((longitudeDeg + 180) / stepDeg, row.length, (index) => row[index]!);
+    return interpolateLinearly((longitudeDeg + 180) / stepDeg, row.length, (index) => row[index]!);
   });
 }
 

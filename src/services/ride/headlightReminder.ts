@@ -10,7 +10,7 @@ import { createTimer } from '@/utils/createTimer';
 import { headlightReminderRecord, type ReminderRecord } from './rideRecords';
 import type { TripRecorder } from './tripRecorder';
 
-/** The banner leaves by itself, because a rider must not touch the screen while moving. */
+/** The banner closes automatically, because a rider must not touch the screen while moving. */
 export const REMINDER_VISIBLE_MS = 60_000;
 /** Travel shifts the time of a sunset, but by less than this. */
 const SAME_SUNSET_RANGE_MS = 12 * 3_600_000;
@@ -22,7 +22,7 @@ type Dependencies = {
   settingsStore: SettingsStore;
 };
 
-export type HeadlightReminder = {
+type HeadlightReminder = {
   store: ReadonlyStore<HeadlightReminderState>;
   load(): Promise<void>;
   update(sun: SunState): void;

@@ -12,7 +12,7 @@ const MAX_ACCURACY_M = 25;
 const MAX_VERTICAL_ACCURACY_M = 30;
 const ZERO_SPEED_MPS = 1 * MPS_PER_KMH;
 
-/** A fix that is good enough to show and record. `altitudeM` is above sea level. */
+/** A fix that is accurate enough to show and record. `altitudeM` is above sea level. */
 export type AccurateFix = Coordinates & {
   monotonicMs: number;
   speedMps: number;
@@ -27,7 +27,7 @@ type Listeners = {
   onAccurateFix(fix: AccurateFix, source: LocationFix): void;
 };
 
-export type LocationTracker = {
+type LocationTracker = {
   /** The receiver runs only if the permission allows it too. Call again when that changes. */
   setActive(isActive: boolean): void;
   /** Android reports no change of the location switch, so it is polled while fixes are absent. */

@@ -13,7 +13,7 @@ function getGreatCircleDistanceM(from: AccurateFix, to: AccurateFix) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(haversine, 1)));
 }
 
-/** Integrates speed, since positions wander at a stop. A gap counts as a straight line. */
+/** Integrates speed, since positions drift at a stop. A gap counts as a straight line. */
 export function getTravelledDistanceM(from: AccurateFix, to: AccurateFix): number {
   const intervalMs = to.monotonicMs - from.monotonicMs;
   if (intervalMs > MAX_FIX_AGE_MS) return getGreatCircleDistanceM(from, to);

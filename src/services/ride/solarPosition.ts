@@ -14,18 +14,19 @@ const MAX_CULMINATION_COUNT = 400;
 
 /** The Astronomical Almanac's low-precision formula, accurate to about 0.01 degrees. */
 function getSunAngles(epochMs: number, longitudeDeg: number) {
-  const days = (epochMs - J2000_EPOCH_MS) / DAY_MS;
-  const meanLongitudeDeg = 280.46 + 0.9856474 * days;
-  const meanAnomalyRad = (357.528 + 0.9856003 * days) * RAD_PER_DEG;
+  const elapsedDayCount = (epochMs - J2000_EPOCH_MS) / DAY_MS;
+  const meanLongitudeDeg = 280.46 + 0.9856474 * elapsedDayCount;
+  const meanAnomalyRad = (357.528 + 0.9856003 * elapsedDayCount) * RAD_PER_DEG;
   const eclipticLongitudeRad =
     (meanLongitudeDeg + 1.915 * Math.sin(meanAnomalyRad) + 0.02 * Math.sin(2 * meanAnomalyRad)) *
     RAD_PER_DEG;
-  const obliquityRad = (23.439 - 0.0000004 * days) * RAD_PER_DEG;
+  const obliquityRad = (23.439 - 0.0000004 * elapsedDayCount) * RAD_PER_DEG;
   const rightAscensionRad = Math.atan2(
     Math.cos(obliquityRad) * Math.sin(eclipticLongitudeRad),
     Math.cos(eclipticLongitudeRad),
   );
-  const siderealTimeRad = (280.46061837 + 360.98564736629 * days + longitudeDeg) * RAD_PER_DEG;
+  const siderealTimeRad =
+    (280.46061837 + 360.98564736629 * elapsedDayCount + longitudeDeg) * RAD_PER_DEG;
   return {
     declinationRad: Math.asin(Math.sin(obliquityRad) * Math.sin(eclipticLongitudeRad)),
     hourAngleRad: siderealTimeRad - rightAscensionRad,

@@ -20,7 +20,7 @@ export type BluetoothRecords = {
   setPublished(shouldPublish: boolean): void;
   /** Resolves with whether the projection record is published, retrying an earlier failure. */
   ensurePublished(): Promise<boolean>;
-  /** Reopens the listeners if they are published. A listener can die without a close event. */
+  /** Reopens the listeners if they are published. A listener can fail without a close event. */
   refreshRecords(): void;
 };
 
@@ -41,7 +41,9 @@ export function createBluetoothRecords(dependencies: Dependencies): BluetoothRec
       (stream) => onConnection(service, stream),
     );
     scope.addCleanup(() => listener.close());
-    scope.addCleanup(listener.onClose(() => scope.startTimeout(PUBLISH_RETRY_DELAY_MS, republish)));
+    scope.addCleanup(
+      listener.onClose(() => scope.startTimeout(PUBLISH_RETRY_DELAY_MS, republishRecords)),
+    );
   }
 
   async function publishRecord(service: BluetoothService, scope: Scope) {
@@ -64,7 +66,7 @@ export function createBluetoothRecords(dependencies: Dependencies): BluetoothRec
     return isPublished;
   }
 
-  function republish() {
+  function republishRecords() {
     publication?.scope.close();
     const scope = createScope(clock);
     publication = { scope, isPublished: publishRecords(scope) };
@@ -73,17 +75,17 @@ export function createBluetoothRecords(dependencies: Dependencies): BluetoothRec
 
   return {
     setPublished(shouldPublish) {
-      if (shouldPublish && !publication) void republish();
+      if (shouldPublish && !publication) void republishRecords();
       if (shouldPublish) return;
       publication?.scope.close();
       publication = null;
     },
     async ensurePublished() {
       if (await publication?.isPublished) return true;
-      return publication !== null && republish();
+      return publication !== null && republishRecords();
     },
     refreshRecords() {
-      if (publication) void republish();
+      if (publication) void republishRecords();
     },
   };
 }

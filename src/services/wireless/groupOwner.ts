@@ -23,7 +23,7 @@ export type { Group };
 
 const GROUP_REMOVAL_TIMEOUT_MS = 3000;
 
-export type GroupState = {
+type GroupState = {
   group: Group | null;
   bssidSource: BssidSource | null;
   isPairing: boolean;
@@ -126,7 +126,7 @@ export function createGroupOwner(dependencies: Dependencies): GroupOwner {
     return group;
   }
 
-  /** Concurrent callers share one request, so that retries cannot pile up behind a slow one. */
+  /** Concurrent callers share one request, so that retries cannot accumulate behind a slow one. */
   function ensureGroup() {
     if (pendingGroup) return pendingGroup;
     const request: Promise<Group> = enqueueOperation(openGroup).finally(() => {

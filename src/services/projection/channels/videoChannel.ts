@@ -115,7 +115,7 @@ export function createVideoChannel({
       if (focus.hasFocus()) status.update({ isVideoVisible: true });
     },
     handleKeyFrameNeeded(cause) {
-      // The software decoder takes over at the second fault without a picture. If the first one
+      // The software decoder takes over at the second fault without a frame. If the first one
       // counted towards the rate limit, such a device would start each session a minute late.
       if (cause === 'decoderFault' && !hasShownFrame && !hasRetriedFirstDecoder) {
         hasRetriedFirstDecoder = true;

@@ -14,7 +14,7 @@ type Dependencies = {
   onRelease(): void;
 };
 
-export type VideoFocusController = {
+type VideoFocusController = {
   hasFocus(): boolean;
   /** Tells the phone the current focus, even if it is unchanged. */
   announce(): void;
@@ -44,12 +44,12 @@ export function createVideoFocusController({
 
   const canGrant = () => cancelReleaseTimeout === null && canProject();
 
-  function grant(isUnsolicited: boolean) {
+  function grantFocus(isUnsolicited: boolean) {
     hasFocus = true;
     sendFocus(true, isUnsolicited);
   }
 
-  function release(isUnsolicited: boolean) {
+  function releaseFocus(isUnsolicited: boolean) {
     if (hasFocus) {
       hasFocus = false;
       cancelScheduledCycle();
@@ -63,12 +63,12 @@ export function createVideoFocusController({
   }
 
   function update() {
-    if (hasFocus && !canProject()) release(true);
-    else if (!hasFocus && canGrant()) grant(true);
+    if (hasFocus && !canProject()) releaseFocus(true);
+    else if (!hasFocus && canGrant()) grantFocus(true);
   }
 
   function cycle() {
-    if (hasFocus) release(true);
+    if (hasFocus) releaseFocus(true);
     else update();
   }
 
@@ -79,12 +79,12 @@ export function createVideoFocusController({
 
   return {
     hasFocus: () => hasFocus,
-    announce: () => (canGrant() ? grant(true) : release(true)),
+    announce: () => (canGrant() ? grantFocus(true) : releaseFocus(true)),
     update,
     answerGrantRequest() {
-      if (canGrant()) grant(false);
+      if (canGrant()) grantFocus(false);
     },
-    answerReleaseRequest: () => release(false),
+    answerReleaseRequest: () => releaseFocus(false),
     cycle,
     scheduleCycle(delayMs) {
       if (!hasFocus || cancelCycleTimeout) return;

@@ -23,7 +23,7 @@ type Context = {
 };
 
 /** `meanMotion` covers `stepS` and `sampleCount` samples. */
-export type ApplyBalance = (stepS: number, sampleCount: number) => void;
+type ApplyBalance = (stepS: number, sampleCount: number) => void;
 
 /**
  * A motorcycle leans by just as much as its turn requires, which under strong vibration says more
@@ -53,12 +53,12 @@ export function createBalanceConstraint(filter: KalmanFilter, context: Context):
 
     // The mean rate belongs to the middle of the step.
     const lagMps2 = (GRAVITY_MPS2 * gravityDirection.z * meanMotion.rate.x * stepS) / 2;
-    const yawRate = getDotProduct(meanMotion.rate, travel.up) - state[RATE_BIAS_Z]!;
+    const yawRateRadps = getDotProduct(meanMotion.rate, travel.up) - state[RATE_BIAS_Z]!;
     row.values[0] = factor * GRAVITY_MPS2 * gravityDirection.z;
     row.values[1] = (-factor * lateralGravityMps2) / speedMps;
     row.values[2] = -speedMps;
     row.values[3] = lateralGravityMps2;
-    const innovation = -(yawRate * speedMps + factor * (lateralGravityMps2 - lagMps2));
+    const innovation = -(yawRateRadps * speedMps + factor * (lateralGravityMps2 - lagMps2));
     const variance =
       BALANCE_DEVIATION_MPS2 ** 2 + (vibration.rateVariance / 3 / sampleCount) * speedMps ** 2;
     filter.applyMeasurement(row, innovation, variance, MAX_INNOVATION_DEVIATIONS);

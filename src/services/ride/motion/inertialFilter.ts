@@ -61,7 +61,7 @@ const MAX_STRAIGHT_ROAD_MPS2 = 1;
 const MAX_INNOVATION_DEVIATIONS = 5;
 const SETTLED_ATTITUDE_RAD = 3 * RAD_PER_DEG;
 
-export type InertialEstimate = {
+type InertialEstimate = {
   leanRad: number;
   /** Along the direction of travel, without gravity. */
   accelerationMps2: number;
@@ -70,7 +70,7 @@ export type InertialEstimate = {
   isSettled: boolean;
 };
 
-export type InertialFilter = {
+type InertialFilter = {
   estimate: Readonly<InertialEstimate>;
   /** Forgets attitude and velocity, but keeps what is known of the sensors and the mount. */
   stop(): void;
@@ -177,7 +177,7 @@ export function createInertialFilter(
     isRunning = true;
   }
 
-  function restart(speedMps: number) {
+  function restartFilter(speedMps: number) {
     const { force, rate } = recentMotion;
     const gravity = createVector(
       // While moving, forward force may be slope or acceleration, and a level road is likelier.
@@ -202,7 +202,7 @@ export function createInertialFilter(
       constrainVelocity(lateralRow, travel.left, Math.hypot(meanRate.x, meanRate.z)) &&
       constrainVelocity(verticalRow, travel.up, meanRate.y);
     // The gyroscope has missed a rotation, for example by saturating.
-    if (!isConsistent) restart(estimate.speedMps);
+    if (!isConsistent) restartFilter(estimate.speedMps);
   }
 
   function measureSpeed(speedMps: number) {
@@ -239,7 +239,7 @@ export function createInertialFilter(
       isRunning = false;
     },
     addSample(stepS, force, rate, fixSpeedMps) {
-      if (!isRunning) restart(fixSpeedMps);
+      if (!isRunning) restartFilter(fixSpeedMps);
       integrateSample(state, stepS, force, rate, integrated);
       const { up, acceleration } = integrated;
       estimate.leanRad = Math.atan2(getDotProduct(up, travel.left), getDotProduct(up, travel.up));
@@ -258,7 +258,7 @@ export function createInertialFilter(
       readState();
       const isAccepted = measureSpeed(speedMps);
       // One implausible fix is an outlier. Two in a row mean that the filter is wrong.
-      if (!isAccepted && wasLastFixRejected) restart(speedMps);
+      if (!isAccepted && wasLastFixRejected) restartFilter(speedMps);
       else wasLastFixRejected = !isAccepted;
     },
     setRestingRate: (rate) => resetRateBias(rate, RESTING_BIAS_DEVIATION_RADPS),

@@ -23,7 +23,7 @@ export const FORCE_BIAS_Z = 8;
 export const TRAVEL_YAW = 9;
 export const TRAVEL_PITCH = 10;
 export const FIX_LATENCY = 11;
-/** The share of the lean that a turn accounts for. Wide tyres make it less than 1. */
+/** The fraction of the lean that a turn accounts for. Wide tyres make it less than 1. */
 export const BALANCE_FACTOR = 12;
 export const STATE_COUNT = 13;
 
@@ -52,17 +52,17 @@ export function integrateSample(
   const rateX = rate.x - state[RATE_BIAS_X]!;
   const rateY = rate.y - state[RATE_BIAS_Y]!;
   const rateZ = rate.z - state[RATE_BIAS_Z]!;
-  const roll = state[ROLL]!;
-  const pitch = state[PITCH]!;
-  const sinRoll = Math.sin(roll);
-  const cosRoll = Math.cos(roll);
-  const sinPitch = Math.sin(pitch);
-  const cosPitch = Math.cos(pitch);
+  const rollRad = state[ROLL]!;
+  const pitchRad = state[PITCH]!;
+  const sinRoll = Math.sin(rollRad);
+  const cosRoll = Math.cos(rollRad);
+  const sinPitch = Math.sin(pitchRad);
+  const cosPitch = Math.cos(pitchRad);
 
-  const turnRate = rateY * sinRoll + rateZ * cosRoll;
-  const pitchRate = rateZ * sinRoll - rateY * cosRoll;
-  state[ROLL] = roll + (rateX - (turnRate * sinPitch) / cosPitch) * stepS;
-  state[PITCH] = clamp(pitch + pitchRate * stepS, -MAX_PITCH_RAD, MAX_PITCH_RAD);
+  const turnRateRadps = rateY * sinRoll + rateZ * cosRoll;
+  const pitchRateRadps = rateZ * sinRoll - rateY * cosRoll;
+  state[ROLL] = rollRad + (rateX - (turnRateRadps * sinPitch) / cosPitch) * stepS;
+  state[PITCH] = clamp(pitchRad + pitchRateRadps * stepS, -MAX_PITCH_RAD, MAX_PITCH_RAD);
 
   const { up, acceleration } = output;
   setVector(up, sinPitch, sinRoll * cosPitch, cosRoll * cosPitch);
@@ -79,7 +79,7 @@ export function integrateSample(
 }
 
 /** `sampleStepS` is the interval between samples, of which `stepS` spans several. */
-export type PropagateUncertainty = (stepS: number, sampleStepS: number, meanRate: Vector) => void;
+type PropagateUncertainty = (stepS: number, sampleStepS: number, meanRate: Vector) => void;
 
 /** Linearises `integrateSample` and adds the process noise. */
 export function createUncertaintyModel(
@@ -109,17 +109,17 @@ export function createUncertaintyModel(
     const tanPitch = Math.tan(state[PITCH]!);
     const levelGravity = GRAVITY_MPS2 * cosPitch;
     const slopeGravity = levelGravity * tanPitch;
-    const turnRate = rateY * sinRoll + rateZ * cosRoll;
-    const pitchRate = rateZ * sinRoll - rateY * cosRoll;
+    const turnRateRadps = rateY * sinRoll + rateZ * cosRoll;
+    const pitchRateRadps = rateZ * sinRoll - rateY * cosRoll;
 
     jacobian[ROLL]!.values.set([
-      pitchRate * tanPitch,
-      -turnRate / cosPitch ** 2,
+      pitchRateRadps * tanPitch,
+      -turnRateRadps / cosPitch ** 2,
       -1,
       sinRoll * tanPitch,
       cosRoll * tanPitch,
     ]);
-    jacobian[PITCH]!.values.set([turnRate, cosRoll, -sinRoll]);
+    jacobian[PITCH]!.values.set([turnRateRadps, cosRoll, -sinRoll]);
     jacobian[VELOCITY_X]!.values.set([-levelGravity, rateZ, -rateY, velocityZ, -velocityY]);
     jacobian[VELOCITY_Y]!.values.set([
       -levelGravity * cosRoll,

@@ -129,7 +129,7 @@ export function createMotionEstimator(): MotionEstimator {
   }
 
   function addBlock(block: MotionBlock) {
-    // Until now, the frame rested on a single sample.
+    // Until now, the frame was based on a single sample.
     if (recentBlocks.length === 0 && !hasRested) updateFrame(block.force, REMOUNT_ANGLE_RAD);
     recentBlocks = [...recentBlocks.slice(1 - REST_BLOCK_COUNT), block];
     applyRest();

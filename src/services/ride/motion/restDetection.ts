@@ -22,9 +22,9 @@ const VIBRATION_ALLOWANCE = 2.5;
 export type MeanMotion = { force: Vector; rate: Vector };
 
 /** The mean of half a second of samples, with the standard error that vibration causes. */
-export type MotionBlock = MeanMotion & { forceError: number; rateError: number };
+export type MotionBlock = MeanMotion & { forceErrorMps2: number; rateErrorRadps: number };
 
-export type BlockAverager = {
+type BlockAverager = {
   /** Returns the block that this sample completes, if any. */
   addSample(stepS: number, force: Vector, rate: Vector): MotionBlock | null;
 };
@@ -46,8 +46,8 @@ export function createBlockAverager(vibration: Readonly<Vibration>): BlockAverag
       const block = {
         force: meanForce,
         rate: meanRate,
-        forceError: Math.sqrt(vibration.forceVariance / sampleCount),
-        rateError: Math.sqrt(vibration.rateVariance / sampleCount),
+        forceErrorMps2: Math.sqrt(vibration.forceVariance / sampleCount),
+        rateErrorRadps: Math.sqrt(vibration.rateVariance / sampleCount),
       };
       meanForce = createVector();
       meanRate = createVector();
@@ -71,8 +71,8 @@ export function getRestingMean(blocks: MotionBlock[]): MeanMotion | null {
     getLength(rate) <= MAX_MEAN_RATE_RADPS &&
     blocks.every(
       (block) =>
-        isNear(block.force, force, MAX_FORCE_DEVIATION_MPS2, block.forceError) &&
-        isNear(block.rate, rate, MAX_RATE_DEVIATION_RADPS, block.rateError),
+        isNear(block.force, force, MAX_FORCE_DEVIATION_MPS2, block.forceErrorMps2) &&
+        isNear(block.rate, rate, MAX_RATE_DEVIATION_RADPS, block.rateErrorRadps),
     );
   return isAtRest ? { force, rate } : null;
 }

@@ -1,6 +1,6 @@
 const CAPACITY = 128;
 
-export type SampleWindow = {
+type SampleWindow = {
   addSample(timeS: number, value: number): void;
   /** `fraction` 0 is the minimum, 0.5 the median and 1 the maximum. */
   getQuantile(fraction: number): number;
@@ -15,11 +15,11 @@ export function createSampleWindow(durationS: number): SampleWindow {
   const values = new Float64Array(CAPACITY);
   const sortedValues = new Float64Array(CAPACITY);
   let oldestIndex = 0;
-  let count = 1;
+  let sampleCount = 1;
 
   function removeOldest() {
-    count -= 1;
-    for (let rank = sortedValues.indexOf(values[oldestIndex]!); rank < count; rank++) {
+    sampleCount -= 1;
+    for (let rank = sortedValues.indexOf(values[oldestIndex]!); rank < sampleCount; rank++) {
       sortedValues[rank] = sortedValues[rank + 1]!;
     }
     oldestIndex = (oldestIndex + 1) % CAPACITY;
@@ -27,18 +27,18 @@ export function createSampleWindow(durationS: number): SampleWindow {
 
   return {
     addSample(timeS, value) {
-      if (count === CAPACITY) removeOldest();
-      const index = (oldestIndex + count) % CAPACITY;
+      if (sampleCount === CAPACITY) removeOldest();
+      const index = (oldestIndex + sampleCount) % CAPACITY;
       timesS[index] = timeS;
       values[index] = value;
-      let rank = count;
+      let rank = sampleCount;
       for (; rank > 0 && sortedValues[rank - 1]! > value; rank--) {
         sortedValues[rank] = sortedValues[rank - 1]!;
       }
       sortedValues[rank] = value;
-      count += 1;
+      sampleCount += 1;
       while (timeS - timesS[(oldestIndex + 1) % CAPACITY]! >= durationS) removeOldest();
     },
-    getQuantile: (fraction) => sortedValues[Math.round((count - 1) * fraction)]!,
+    getQuantile: (fraction) => sortedValues[Math.round((sampleCount - 1) * fraction)]!,
   };
 }
