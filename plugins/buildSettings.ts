@@ -4,7 +4,7 @@ import path from 'node:path';
 type Environment = Record<string, string | undefined>;
 
 /** The `extra` field of the app configuration, which src/services/device/buildInfo.ts reads. */
-export type BuildSettings = { sourceUrl?: string; credentialPem?: string };
+type BuildSettings = { sourceUrl?: string; credentialPem?: string };
 
 function readSourceUrl({ BINNACLE_SOURCE_URL: sourceUrl }: Environment) {
   if (!sourceUrl) return undefined;

@@ -6,7 +6,7 @@ import type { SimulatedHeadUnit } from './simulatedHeadUnit';
 /** Longer than a screenshot takes and shorter than the flow's own timeouts. */
 const STALLED_DURATION_MS = 55_000;
 
-export type CompanionContext = {
+type CompanionContext = {
   flow: SetupFlow;
   device: FakeCompanionDevice;
   headUnit: SimulatedHeadUnit;
@@ -14,7 +14,7 @@ export type CompanionContext = {
 };
 
 /** `run` starts on the first screen, with Pairing open on the head unit. */
-export type CompanionScenario = { name: string; run?(context: CompanionContext): unknown };
+type CompanionScenario = { name: string; run?(context: CompanionContext): unknown };
 
 function waitForStep({ flow, waitUntil }: CompanionContext, step: SetupStep) {
   return waitUntil(() => flow.store.getState().step === step);

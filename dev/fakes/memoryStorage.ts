@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/types/storage';
 
-export type MemoryStorage = KeyValueStorage & {
+type MemoryStorage = KeyValueStorage & {
   items: Map<string, string>;
   failsReads: boolean;
   failsWrites: boolean;

@@ -1,6 +1,6 @@
 import type { CancelTimeout, Clock } from '@/types/clock';
 
-export type GuardedClock = Clock & { cancelAllTimeouts(): void };
+type GuardedClock = Clock & { cancelAllTimeouts(): void };
 
 /** Passes an error thrown by a timeout to `onError`, and can cancel every pending timeout. */
 export function createGuardedClock(clock: Clock, onError: (error: unknown) => void): GuardedClock {

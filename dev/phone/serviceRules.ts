@@ -41,7 +41,7 @@ export function getContentSize(format: VideoFormat): Size {
   return { width: width - format.marginWidth, height: height - format.marginHeight };
 }
 
-export function findAudioSink({ services }: DiscoveryResponse, audioStream: AudioStream) {
+function findAudioSink({ services }: DiscoveryResponse, audioStream: AudioStream) {
   return services.find((service) => service.mediaSink?.audioStream === audioStream);
 }
 

@@ -43,7 +43,7 @@ export type StreamRecord = {
   latencyMs: number;
 };
 
-export type ReceivedTouch = {
+type ReceivedTouch = {
   action: TouchAction;
   actionIndex: number;
   pointers: { x: number; y: number; pointerId: number }[];

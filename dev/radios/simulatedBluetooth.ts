@@ -14,14 +14,12 @@ import { createStreamPair, type StreamPair } from './streamPair';
 const CONNECT_DURATION_MS = 400;
 const ABSENT_DEVICE_TIMEOUT_MS = 12_000;
 
-export type SimulatedDevice = {
+type SimulatedDevice = {
   address: string;
   isReachable(): boolean;
   hasService(uuid: string): boolean;
   onConnection(uuid: string, stream: ByteStream): void;
 };
-
-export type SimulatedBluetooth = ReturnType<typeof createSimulatedBluetooth>;
 
 export function createSimulatedBluetooth(clock: Clock) {
   const behavior = {

@@ -38,7 +38,7 @@ const INVITATION_DURATION_MS = 2000;
 
 export type PhoneIdentity = typeof FAKE_PHONE;
 
-export type WirelessBehavior = {
+type WirelessBehavior = {
   /** From the hands-free connection until the phone opens the projection socket. */
   dialDelayMs: number;
   credentialsRequestDelayMs: number;

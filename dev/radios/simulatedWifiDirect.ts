@@ -20,9 +20,9 @@ export type SimulatedGroup = {
   clientAddresses: string[];
 };
 
-export type SimulatedPeer = WifiDirectPeer & { isInRange(): boolean; onInvitation(): void };
+type SimulatedPeer = WifiDirectPeer & { isInRange(): boolean; onInvitation(): void };
 
-export type WifiDirectBehavior = {
+type WifiDirectBehavior = {
   /** How the BSSID is visible to the app. `placeholder` is Android's 02:00:00:00:00:00. */
   bssidExposure: 'linkLocal' | 'hardwareAddress' | 'placeholder' | 'none';
   isBssidStable: boolean;

@@ -11,7 +11,7 @@ const FIXED_POSITION = {
   verticalAccuracyM: 5,
 };
 
-export type ManualSensors = {
+type ManualSensors = {
   location: LocationService;
   motion: MotionService;
   emitRow(row: RideLogRow): void;

@@ -30,7 +30,7 @@ const METERS_PER_LATITUDE_DEG = 111_195;
 
 export const DEFAULT_MOUNT_POSE: MountPose = { reclineDeg: 30, rotationDeg: 0, yawDeg: 0 };
 
-export type Receiver = {
+type Receiver = {
   hasFix: boolean;
   /** The device-wide location switch. */
   isEnabled: boolean;
@@ -39,7 +39,7 @@ export type Receiver = {
 };
 
 /** `altitudeM` is above sea level. */
-export type Position = { latitudeDeg: number; longitudeDeg: number; altitudeM: number };
+type Position = { latitudeDeg: number; longitudeDeg: number; altitudeM: number };
 
 export type RideSimulator = {
   location: LocationService;

@@ -14,7 +14,7 @@ export type VehicleState = {
 };
 
 /** Ideal sensor output along the vehicle's forward, left and up axes. */
-export type InertialReading = { force: Triple; rate: Triple };
+type InertialReading = { force: Triple; rate: Triple };
 
 /** With all angles 0, the screen is vertical, in landscape, and faces the rider. */
 export type MountPose = {
@@ -50,7 +50,7 @@ export function getInertialReading(state: VehicleState): InertialReading {
 }
 
 /** The coordinates of a plane vector in axes that are rotated by `angleDeg`. */
-export function rotateAxes(first: number, second: number, angleDeg: number): [number, number] {
+function rotateAxes(first: number, second: number, angleDeg: number): [number, number] {
   const cos = Math.cos(angleDeg * RAD_PER_DEG);
   const sin = Math.sin(angleDeg * RAD_PER_DEG);
   return [first * cos + second * sin, second * cos - first * sin];

@@ -16,7 +16,7 @@ type KeyPaths<Messages> = {
 export type TranslationKey = KeyPaths<typeof englishMessages>;
 
 /** `values.count` selects the plural form. Numbers are formatted as integers for the locale. */
-export type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string;
+type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string;
 
 export type Translator = Formatters & { language: LanguageCode; isRtl: boolean; t: Translate };
 

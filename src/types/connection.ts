@@ -15,8 +15,7 @@ export type PairedPhone = {
   lastConnectedAt: string | null;
 };
 
-export type ConnectionStatus =
-  'idle' | 'searching' | 'connecting' | 'connected' | 'paused' | 'error';
+type ConnectionStatus = 'idle' | 'searching' | 'connecting' | 'connected' | 'paused' | 'error';
 
 /** The steps of one attempt, in order. `invite` replaces `wake` and `bootstrap` without Bluetooth. */
 export const CONNECTION_STAGES = [

@@ -12,7 +12,7 @@ export type AttemptOptions = {
   selectResolution(band: WifiBand): VideoResolution;
 };
 
-export type SessionStatistics = { renderedFrameCount: number; roundTripMs: number | null };
+type SessionStatistics = { renderedFrameCount: number; roundTripMs: number | null };
 
 /**
  * Runs one attempt or session at a time. Stage timeouts and retries belong to the caller.

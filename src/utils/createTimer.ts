@@ -1,7 +1,7 @@
 import type { CancelTimeout, Clock } from '@/types/clock';
 
 /** Holds at most one timeout: `start` replaces the pending one. */
-export type Timer = { start(delayMs: number, onTimeout: () => void): void; cancel(): void };
+type Timer = { start(delayMs: number, onTimeout: () => void): void; cancel(): void };
 
 export function createTimer(clock: Pick<Clock, 'startTimeout'>): Timer {
   let cancelTimeout: CancelTimeout | undefined;

@@ -8,7 +8,7 @@ export type ModuleContract = {
   events: string[];
 };
 
-export type KotlinModule = ModuleContract & { name: string; source: string };
+type KotlinModule = ModuleContract & { name: string; source: string };
 
 const FUNCTION_PATTERN =
   /\b(Async)?Function(?:<[^(]*>)?\(\s*"(\w+)",?\s*\)(?: Coroutine)? \{(?:\s*((?:\w+: [\w<>?,. ]+\s*)+)->)?/g;

@@ -22,7 +22,7 @@ const DEFAULT_OPTIONS: ConnectionOptions = {
   maxWriteSize: Infinity,
 };
 
-export type PhoneSetup = { credential: PhoneCredential; videoClip: MediaClip };
+type PhoneSetup = { credential: PhoneCredential; videoClip: MediaClip };
 export type PhoneSimulator = ReturnType<typeof createPhoneSimulator>;
 
 /** A phone on loopback TCP, with one connection at a time. Every result can be serialised. */

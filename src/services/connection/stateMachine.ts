@@ -14,7 +14,7 @@ import {
   STAGE_TIMEOUTS,
 } from './schedule';
 
-export type StateMachine = {
+type StateMachine = {
   store: StoreApi<ConnectionState>;
   /** Ends any attempt or session, resets the retry schedule and starts an attempt. */
   restart(): void;

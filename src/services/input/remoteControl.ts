@@ -28,8 +28,6 @@ type KeyPress = {
   isLongPress: boolean;
 };
 
-export type RemoteControl = ReturnType<typeof createRemoteControl>;
-
 /** Routes the keys of a handlebar remote or keyboard to the phone or to Android's focus handling. */
 export function createRemoteControl({ clock, keys, peerLink, touchLock }: Dependencies) {
   const screenSwitchEmitter = createEmitter();

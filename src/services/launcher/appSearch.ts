@@ -1,6 +1,6 @@
 import type { InstalledApp } from '@/types/system';
 
-export type AppIndex = { app: InstalledApp; searchText: string }[];
+type AppIndex = { app: InstalledApp; searchText: string }[];
 
 /** Latin, Greek and Cyrillic accents, and Arabic vowel marks. Other scripts' marks are letters. */
 const ACCENT_PATTERN = /[\u0300-\u036f\u064b-\u065f]/g;

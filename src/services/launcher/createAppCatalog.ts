@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { DeviceServices } from '@/types/services';
 import type { InstalledApp } from '@/types/system';
 
-export type AppCatalogState = {
+type AppCatalogState = {
   /** `failed` only while there is no earlier list to show. */
   status: 'loading' | 'ready' | 'failed';
   apps: InstalledApp[];

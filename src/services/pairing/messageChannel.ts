@@ -10,9 +10,9 @@ import type { CompanionMessage, HeadUnitMessage } from './setupProtocol';
 /** No valid exchange has more than three unread messages. */
 const MAX_QUEUED_MESSAGE_COUNT = 8;
 
-export type ReceiveResult<Message> = DecodeResult<Message> | { failure: 'closed' | 'timeout' };
+type ReceiveResult<Message> = DecodeResult<Message> | { failure: 'closed' | 'timeout' };
 
-export type MessageChannel<Incoming, Outgoing> = {
+type MessageChannel<Incoming, Outgoing> = {
   remoteAddress: string;
   send(message: Outgoing): void;
   /** Never rejects. At most one call may be pending. */

@@ -14,7 +14,7 @@ import {
 
 const RESPONSE_TIMEOUT_MS = 500;
 
-export type ShutdownExchange = {
+type ShutdownExchange = {
   /** The side that asked first, or `link` if neither did. */
   getInitiator(): SessionEnd['initiator'];
   /** Resolves once the connection has closed. */

@@ -1,9 +1,9 @@
 import type { Point, Size, VideoGeometry } from '@/types/projection';
 import { clamp } from '@/utils/clamp';
 
-export type Rectangle = Size & { left: number; top: number };
+type Rectangle = Size & { left: number; top: number };
 
-export type VideoLayout = {
+type VideoLayout = {
   /** The visible content, relative to the view. It must clip its children. */
   viewport: Rectangle;
   /** The whole encoded frame, relative to `viewport`. Its margins lie outside `viewport`. */

@@ -38,7 +38,7 @@ const activeTripSchema = z.object({
   recentSamples: profileSchema,
 });
 
-export type ActiveTripRecord = z.infer<typeof activeTripSchema>;
+type ActiveTripRecord = z.infer<typeof activeTripSchema>;
 
 export const maximaRecord: RecordDefinition<RideMaxima> = {
   key: 'rideMaxima',

@@ -10,7 +10,7 @@ const LOCK_SPEED_MPS = 10 * MPS_PER_KMH;
 const SLOW_RELEASE_DELAY_MS = 2000;
 const GAP_RELEASE_DELAY_MS = 60_000;
 
-export type SpeedLock = {
+type SpeedLock = {
   store: ReadonlyStore<SpeedLockState>;
   addSpeed(speedMps: number): void;
   release(): void;

@@ -12,7 +12,7 @@ import { getSunState, type Coordinates } from './solarPosition';
 const POSITION_TOLERANCE_DEG = 0.05;
 const POLAR_REFRESH_INTERVAL_MS = 600_000;
 
-export type SunTracker = {
+type SunTracker = {
   store: ReadonlyStore<SunState>;
   load(): Promise<void>;
   setPosition(coordinates: Coordinates): void;

@@ -8,7 +8,7 @@ import { decodeRecord, encodeRecord, type RecordDefinition } from './recordDefin
 
 export const WRITE_RETRY_DELAY_MS = 5000;
 
-export type StorageStatus = {
+type StorageStatus = {
   hasWriteFailure: boolean;
   /** Keys whose stored value could not be read or decoded since start-up. */
   unreadableKeys: string[];

@@ -23,7 +23,7 @@ const FIRST_WRITE_DELAY_MS = 300;
 const VERSION_RESPONSE_TIMEOUT_MS = 3000;
 const CREDENTIALS_REQUEST_TIMEOUT_MS = 15_000;
 
-export type BootstrapOptions = {
+type BootstrapOptions = {
   stream: ByteStream;
   /** Owns the socket, which must answer pings for the whole session or the phone redials. */
   socketScope: Scope;

@@ -24,7 +24,7 @@ import { createPhonePresence } from './phonePresence';
 
 const DISPLAY_NAME = 'Binnacle';
 
-export type WirelessDependencies = {
+type WirelessDependencies = {
   radios: Radios;
   transport: ProjectionTransport;
   clock: Clock;

@@ -21,7 +21,7 @@ const networkProfileSchema = z.object({
 
 export type NetworkProfile = z.infer<typeof networkProfileSchema>;
 
-export const networkProfileRecord: RecordDefinition<NetworkProfile> = {
+const networkProfileRecord: RecordDefinition<NetworkProfile> = {
   key: 'network',
   version: 1,
   schema: networkProfileSchema,

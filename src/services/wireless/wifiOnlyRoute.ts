@@ -5,7 +5,7 @@ import type { Scope } from '@/utils/createScope';
 import { ConnectionError } from './connectionError';
 import { pollValue } from './pollValue';
 
-export const HEAD_UNIT_SERVER_PORT = 5277;
+const HEAD_UNIT_SERVER_PORT = 5277;
 const DISCOVERY_TIMEOUT_MS = 10_000;
 const INVITATION_TIMEOUT_MS = 18_000;
 const CONNECT_TIMEOUT_MS = 4000;

@@ -10,7 +10,7 @@ const MAX_SMOOTHING_S = 0.3;
 const PEAK_NOISE_G_PER_MPS2 = 0.007;
 
 /** Returns the smallest same-sign value of the last 150 ms, or 0 if the sign changed. */
-export type HoldAcceleration = (stepS: number, accelerationG: number) => number;
+type HoldAcceleration = (stepS: number, accelerationG: number) => number;
 
 /**
  * Vibration must be smoothed away before the hold, but smoothing would stretch a jolt beyond

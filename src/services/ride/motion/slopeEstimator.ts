@@ -9,7 +9,7 @@ const MIN_DIRECTION_ACCELERATION_MPS2 = 0.8;
 /** The speed change that must agree or disagree with the force before the direction is known. */
 const DIRECTION_EVIDENCE_MPS = 1.5;
 
-export type SlopeEstimator = {
+type SlopeEstimator = {
   addSample(stepS: number, forwardForceMps2: number): void;
   addSpeed(speedMps: number): void;
   /** The part of the forward force that does not change the speed. */

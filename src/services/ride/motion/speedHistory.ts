@@ -1,6 +1,6 @@
 const CAPACITY = 32;
 
-export type SpeedHistory = {
+type SpeedHistory = {
   addStep(stepS: number, speedChangeMps: number): void;
   /** How much the speed has changed during the last `durationS`. */
   getSpeedChangeMps(durationS: number): number;

@@ -12,7 +12,7 @@ export type Vibration = {
   noiseMps2: number;
 };
 
-export type VibrationMeter = {
+type VibrationMeter = {
   vibration: Readonly<Vibration>;
   addSample(stepS: number, force: Vector, rate: Vector): void;
 };
