@@ -52,8 +52,8 @@ async function profileApp({ services, unmount, navigate }: Dashboard) {
 }
 
 /**
- * Oscillates the parked vehicle's lean so that every sample differs. Each step has its own `act`, because one
- * `act` would merge all updates into a single commit.
+ * Oscillates the parked vehicle's lean so that every sample differs. Each step has its own `act`,
+ * because one `act` would merge all updates into a single commit.
  */
 async function oscillateLean({ device, advanceBy }: Dashboard, onStep?: () => void) {
   for (let timeMs = 0; timeMs < MEASUREMENT_DURATION_MS; timeMs += SAMPLE_INTERVAL_MS) {
