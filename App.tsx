@@ -2,8 +2,8 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import { AppShell } from '@/components/shell/AppShell';
 import { UiProviders } from '@/components/UiProviders';
+import { AppShell } from '@/components/shell/AppShell';
 import { ServicesContext } from '@/hooks/useServices';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { AppServices } from '@/services/createAppServices';

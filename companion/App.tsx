@@ -39,7 +39,7 @@ export function App({ services, flow, theme }: Props) {
       <ErrorBoundary>
         <CurrentScreen flow={flow} />
       </ErrorBoundary>
-      <ToastHost />
+      <ToastHost clock={services.clock} />
     </UiProviders>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 
 import { useTranslator } from '@/i18n/TranslatorContext';
@@ -8,6 +8,7 @@ import { CARD_RADIUS } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
 import type { PillButtonProps } from './PillButton';
+import { TouchLockContext } from './TouchLockContext';
 
 type Props = {
   title: string;
@@ -22,6 +23,7 @@ type Props = {
 export function Dialog({ title, message, actions, onDismiss, children }: Props) {
   const { isRtl } = useTranslator();
   const styles = useStyles();
+  const isTouchLocked = use(TouchLockContext);
 
   return (
     <Modal
@@ -34,7 +36,10 @@ export function Dialog({ title, message, actions, onDismiss, children }: Props) 
     >
       <KeyboardAvoidingView
         behavior="height"
-        style={[styles.scrim, { direction: isRtl ? 'rtl' : 'ltr' }]}
+        style={[
+          styles.scrim,
+          { direction: isRtl ? 'rtl' : 'ltr', pointerEvents: isTouchLocked ? 'none' : 'auto' },
+        ]}
       >
         <ScrollView
           keyboardShouldPersistTaps="handled"

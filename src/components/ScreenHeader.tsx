@@ -23,7 +23,15 @@ export function ScreenHeader({ title, onBack, children }: Props) {
   return (
     <View style={styles.header}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} testID="back" />
-      <AppText role="heading" variant="title" size={isCompact ? 21 : 24} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        size={isCompact ? 21 : 24}
+        style={styles.title}
+        // Android would break a single long word across lines rather than shrink it.
+        numberOfLines={title.includes(' ') ? 2 : 1}
+        adjustsFontSizeToFit
+      >
         {title}
       </AppText>
       {children}
@@ -33,5 +41,5 @@ export function ScreenHeader({ title, onBack, children }: Props) {
 
 const useStyles = createStylesHook(({ scale }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: scale(12) },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flex: 1 },
 }));

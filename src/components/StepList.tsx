@@ -14,7 +14,7 @@ type Props = {
 };
 
 export function StepList({ steps, currentIndex }: Props) {
-  const { colors } = useTheme();
+  const { colors, isCompact, isPortrait } = useTheme();
   const { formatNumber } = useTranslator();
   const styles = useStyles();
 
@@ -35,7 +35,7 @@ export function StepList({ steps, currentIndex }: Props) {
               )}
             </View>
             <AppText
-              variant="strong"
+              variant={isCompact && !isPortrait ? 'captionStrong' : 'strong'}
               isSecondary={currentIndex !== undefined && !isCurrent}
               style={styles.text}
             >

@@ -1,10 +1,13 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import type { Clock } from '@/types/clock';
+
 import { NoticeBanner, type Notice } from './NoticeBanner';
 
-const VISIBILITY_MS = 5000;
+export const TOAST_DURATION_MS = 5000;
 
 const toastConfig: ToastConfig = {
   notice: ({ props }) => (
@@ -14,19 +17,25 @@ const toastConfig: ToastConfig = {
   ),
 };
 
-export function showToast(notice: Notice) {
-  Toast.show({ type: 'notice', props: notice, visibilityTime: VISIBILITY_MS, swipeable: false });
-}
+type Props = { clock: Clock };
 
-export function showErrorToast(message: string) {
-  showToast({ icon: 'alert-circle', accent: 'red', message });
-}
-
-export function ToastHost() {
+export function ToastHost({ clock }: Props) {
   const insets = useSafeAreaInsets();
+  const [shownCount, setShownCount] = useState(0);
+
+  useEffect(() => {
+    if (shownCount > 0) return clock.startTimeout(TOAST_DURATION_MS, () => Toast.hide());
+  }, [clock, shownCount]);
+
   return (
     <View style={styles.host}>
-      <Toast config={toastConfig} topOffset={insets.top + 12} />
+      <Toast
+        config={toastConfig}
+        topOffset={insets.top + 12}
+        swipeable={false}
+        autoHide={false}
+        onShow={() => setShownCount((count) => count + 1)}
+      />
     </View>
   );
 }

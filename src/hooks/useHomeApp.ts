@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { showErrorToast } from '@/components/ToastHost';
 import { useTranslator } from '@/i18n/TranslatorContext';
+import { showErrorToast } from '@/utils/showToast';
 
 import { useServices } from './useServices';
 

@@ -1,6 +1,6 @@
-import { showErrorToast } from '@/components/ToastHost';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import type { PermissionName, SystemSettingsPage } from '@/types/system';
+import { showErrorToast } from '@/utils/showToast';
 
 import { useServices } from './useServices';
 

@@ -110,7 +110,7 @@ export type BluetoothRadio = {
   getBondedDevices(): Promise<BluetoothDevice[]>;
   onBondChange: Subscribe<BondEvent>;
   onLinkChange: Subscribe<BluetoothLinkEvent>;
-  /** Shows the system's prompt and resolves with whether the user agreed. */
+  /** Shows the system's prompt and resolves with true if the user is known to have agreed. */
   requestDiscoverable(durationS: number): Promise<boolean>;
   /** Publishes an SDP record. Rejects if the platform refuses it. */
   listen(

@@ -76,7 +76,7 @@ export type LauncherService = {
   launchApp(id: string): Promise<void>;
   onAppsChange: Subscribe;
   isDefaultHome(): Promise<boolean>;
-  /** Opens the system's home app chooser and resolves when the user returns. */
+  /** Opens the system's home app chooser and resolves once it has opened. */
   openHomeChooser(): Promise<void>;
   onHomeKey: Subscribe;
 };

@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
+import { TOAST_DURATION_MS } from '@/components/ToastHost';
 import { MAX_CHART_POINT_COUNT } from '@/components/ride/profileChart';
 import { MAX_PROFILE_SAMPLE_COUNT } from '@/services/ride/altitudeProfile';
 import { getTripProfileRecord, type StoredSample } from '@/services/ride/rideRecords';
@@ -146,6 +147,8 @@ describe('severe thermal status', () => {
 
     act(() => app.device.health.setHealth({ thermalStatus: SEVERE_THERMAL_STATUS }));
     expect(screen.getByText(/very hot/)).toBeOnTheScreen();
+    // Hiding the toast is a commit too, so the measurement starts after it.
+    await app.advanceBy(TOAST_DURATION_MS);
     finishAnimations();
     onCommit.mockClear();
     const arcPositionCount = await countArcPositions(app);

@@ -1,4 +1,5 @@
 import { act, render, renderAsync, screen } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 
 import { getActiveScreenName } from '@/navigation/navigationRef';
 import { createAppServices } from '@/services/createAppServices';
@@ -107,4 +108,14 @@ it('hides the splash screen when a service fails to start', async () => {
   await renderAsync(<App services={services} />);
 
   expect(device.display.isSplashVisible).toBe(false);
+});
+
+it('hides a toast after 5 s', async () => {
+  const { device, advanceBy } = await renderApp({ hasPhone: false });
+  const hideToast = jest.spyOn(Toast, 'hide');
+  act(() => device.health.setHealth({ thermalStatus: 3 }));
+
+  await advanceBy(5000);
+
+  expect(hideToast).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
 import { UNLOCK_HOLD_MS } from '@/components/shell/TouchLockOverlay';
@@ -24,14 +24,17 @@ async function holdIndicator(advanceBy, durationMs) {
 
 it('field case 14: forwards nothing and stays locked through 1,000 random touches', async () => {
   const { link, advanceBy } = await renderLockedProjection();
-  const raindrop = fc.record({
+  const touchArbitrary = fc.record({
     target: fc.constantFrom('video', 'handle', 'indicator'),
     x: fc.nat(800),
     y: fc.nat(360),
     durationMs: fc.nat(300),
   });
 
-  for (const { target, x, y, durationMs } of fc.sample(raindrop, { seed: 1, numRuns: 1000 })) {
+  for (const { target, x, y, durationMs } of fc.sample(touchArbitrary, {
+    seed: 1,
+    numRuns: 1000,
+  })) {
     if (target === 'indicator') await holdIndicator(advanceBy, durationMs);
     else if (target === 'handle') fireEvent.press(screen.getByTestId('edge-handle'));
     else ['Start', 'End'].forEach((phase) => touchVideo(phase, [0, x, y]));
@@ -81,4 +84,16 @@ it('unlocks on a long press of Enter without sending it to the phone', async () 
 
   expect(screen.queryByTestId('touch-lock-indicator')).toBeNull();
   expect(link.record.keys).toEqual([]);
+});
+
+it('field case 14: ignores touches on a dialog that a remote opened', async () => {
+  const { services, advanceBy, navigate, press } = await renderProjection();
+  await navigate({ name: 'Dashboard' });
+  await press('More');
+  act(services.touchLock.lock);
+  await advanceBy(0);
+
+  await press('Trips');
+
+  expect(getActiveScreenName()).toBe('Dashboard');
 });

@@ -29,7 +29,7 @@ type Props = {
 export function SetupPage({ header, illustration, title, message, actions, children }: Props) {
   const { t } = useTranslator();
   const styles = useStyles();
-  const hasRoom = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  const isIllustrationVisible = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
 
   return (
     <Screen verticalPadding={0}>
@@ -47,7 +47,7 @@ export function SetupPage({ header, illustration, title, message, actions, child
           </View>
         )}
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {illustration && hasRoom && <LinkIllustration {...illustration} />}
+          {illustration && isIllustrationVisible && <LinkIllustration {...illustration} />}
           <View aria-live="polite" style={styles.text}>
             <AppText role="heading" variant="title">
               {title}

@@ -1,9 +1,9 @@
 import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
 import type { PillButtonProps } from '@/components/PillButton';
-import { showErrorToast } from '@/components/ToastHost';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import type { TranslationKey } from '@/i18n/translator';
+import { showErrorToast } from '@/utils/showToast';
 
 import { SetupPage } from '../components/SetupPage';
 import { isPermissionRequirement } from '../services/requirements';

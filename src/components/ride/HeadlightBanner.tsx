@@ -11,6 +11,8 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS, SCREEN_PADDING } from '@/theme/metrics';
 
+export const HEADLIGHT_BANNER_HEIGHT = 84;
+
 /** A tap dismisses it; otherwise the ride service does after a timeout. */
 export function HeadlightBanner() {
   const { ride } = useServices();
@@ -44,7 +46,7 @@ export function HeadlightBanner() {
 const useStyles = createStylesHook(({ colors, scale }) => ({
   container: { position: 'absolute' },
   banner: {
-    minHeight: scale(84),
+    minHeight: scale(HEADLIGHT_BANNER_HEIGHT),
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

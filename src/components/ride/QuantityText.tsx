@@ -16,10 +16,7 @@ export function QuantityText({ quantity, size, color, testID }: Props) {
   const unitSize = Math.max(MIN_UNIT_SIZE, size * UNIT_SIZE_RATIO);
 
   return (
-    <View
-      testID={testID}
-      style={{ direction: 'ltr', flexDirection: 'row', gap: scale(unitSize * 0.4) }}
-    >
+    <View testID={testID} style={{ flexDirection: 'row', gap: scale(unitSize * 0.4) }}>
       {[quantity].flat().map(({ value, unit }, index) => (
         <View
           key={index}
@@ -29,8 +26,12 @@ export function QuantityText({ quantity, size, color, testID }: Props) {
             variant="value"
             size={size}
             color={color}
-            // Without spacing, the two hyphens merge into one dash.
-            style={value === MISSING_VALUE && { letterSpacing: scale(size / 12) }}
+            style={[
+              // A right-to-left layout mirrors the order of value and unit, but not "35°" itself.
+              { direction: 'ltr' },
+              // Without spacing, the two hyphens merge into one dash.
+              value === MISSING_VALUE && { letterSpacing: scale(size / 12) },
+            ]}
           >
             {value}
           </AppText>

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/ToastHost';
+import { TouchLockContext } from '@/components/TouchLockContext';
 import { HeadlightBanner } from '@/components/ride/HeadlightBanner';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
@@ -35,10 +36,14 @@ export function AppShell({ children }: Props) {
         onPress: () => void device.launcher.openHomeChooser(),
       }}
     >
-      <View style={[styles.content, { pointerEvents: isTouchLocked ? 'none' : 'auto' }]}>
-        {children}
+      {/* Not collapsable: flattening would change with `pointerEvents` and re-parent the video. */}
+      <View
+        collapsable={false}
+        style={[styles.content, { pointerEvents: isTouchLocked ? 'none' : 'auto' }]}
+      >
+        <TouchLockContext value={isTouchLocked}>{children}</TouchLockContext>
         <HeadlightBanner />
-        <ToastHost />
+        <ToastHost clock={device.clock} />
         <WarningToasts />
       </View>
       {isTouchLocked && <TouchLockOverlay />}

@@ -15,7 +15,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
-import { TOUCH_TARGET_SIZE } from '@/theme/metrics';
+import { CARD_RADIUS, TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 export const UNLOCK_HOLD_MS = 1500;
 const HINT_DURATION_MS = 4000;
@@ -53,7 +53,12 @@ export function TouchLockOverlay() {
   }
 
   return (
-    <View style={[styles.overlay, { top: insets.top }]}>
+    <View
+      style={[
+        styles.overlay,
+        { bottom: insets.bottom, paddingHorizontal: Math.max(insets.left, insets.right) },
+      ]}
+    >
       <Pressable
         role="button"
         aria-label={t('shell.unlockHint')}
@@ -67,7 +72,7 @@ export function TouchLockOverlay() {
       >
         <View style={styles.indicator}>
           <Animated.View style={[styles.progress, progressStyle]} />
-          <Icon name="water-off" size={22} color={colors.blue.text} />
+          <Icon name="water-off" size={30} color={colors.blue.text} />
           {isHintVisible && (
             <AppText variant="strong" style={styles.hint}>
               {t('shell.unlockHint')}
@@ -80,21 +85,23 @@ export function TouchLockOverlay() {
 }
 
 const useStyles = createStylesHook(({ colors, scale }) => ({
-  overlay: { ...StyleSheet.absoluteFillObject, alignItems: 'center', pointerEvents: 'box-none' },
-  target: {
-    minWidth: scale(TOUCH_TARGET_SIZE),
-    minHeight: scale(TOUCH_TARGET_SIZE),
-    maxWidth: '90%',
-    alignItems: 'center',
-    paddingTop: scale(6),
+  // The corner holds no gauge, and on Projection no part of the map that is ahead.
+  overlay: {
+    ...StyleSheet.absoluteFillObject,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
   },
+  target: { maxWidth: '100%', paddingHorizontal: scale(12), paddingVertical: scale(8) },
   indicator: {
+    minWidth: scale(TOUCH_TARGET_SIZE + 8),
+    minHeight: scale(TOUCH_TARGET_SIZE + 8),
     flexDirection: 'row',
     alignItems: 'center',
-    gap: scale(8),
-    paddingHorizontal: scale(14),
-    paddingVertical: scale(8),
-    borderRadius: scale(22),
+    justifyContent: 'center',
+    gap: scale(10),
+    paddingHorizontal: scale(20),
+    borderRadius: scale(CARD_RADIUS + 4),
     borderWidth: 2,
     borderColor: colors.blue.solid,
     backgroundColor: colors.surface,

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import type { Notice } from '@/components/NoticeBanner';
-import { showToast } from '@/components/ToastHost';
+import { showToast } from '@/utils/showToast';
 
 import { useWarnings } from './useWarnings';
 

@@ -7,7 +7,6 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StatusMessage } from '@/components/StatusMessage';
 import { TextField } from '@/components/TextField';
-import { showErrorToast } from '@/components/ToastHost';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import type { RootScreenProps } from '@/navigation/types';
@@ -16,6 +15,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
 import type { InstalledApp } from '@/types/system';
 import { isolateText } from '@/utils/isolateText';
+import { showErrorToast } from '@/utils/showToast';
 
 import { AppGrid } from './AppGrid';
 

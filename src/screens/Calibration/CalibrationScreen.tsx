@@ -23,9 +23,9 @@ import { MountIllustration } from './MountIllustration';
 const MOUNTS: Mount[] = ['car', 'motorcycle'];
 
 type Phase = 'ready' | 'measuring' | CalibrationResult;
-type Notice = { icon: IconName; accent: Accent; title: string; message: string };
+type CalibrationNotice = { icon: IconName; accent: Accent; title: string; message: string };
 
-function useNotice(phase: Phase, mount: Mount, isMoving: boolean): Notice {
+function useNotice(phase: Phase, mount: Mount, isMoving: boolean): CalibrationNotice {
   const { t } = useTranslator();
   const message = t(`calibration.${mount}Message`);
 

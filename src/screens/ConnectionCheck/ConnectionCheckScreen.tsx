@@ -4,11 +4,11 @@ import { AppText } from '@/components/AppText';
 import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { showErrorToast } from '@/components/ToastHost';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import type { RootScreenProps } from '@/navigation/types';
 import { createStylesHook } from '@/theme/createStylesHook';
+import { showErrorToast } from '@/utils/showToast';
 
 import { CheckRow } from './CheckRow';
 import { LastConnectionCard } from './LastConnectionCard';
@@ -52,7 +52,7 @@ export function ConnectionCheckScreen({ navigation }: RootScreenProps<'Connectio
 
 const useStyles = createStylesHook(({ scale, isPortrait }) => ({
   screen: { flexDirection: isPortrait ? 'column' : 'row', gap: scale(16) },
-  summaryPane: { flex: 1, gap: scale(10) },
+  summaryPane: { gap: scale(10), ...(isPortrait ? { maxHeight: '50%' } : { flex: 1 }) },
   checkPane: { flex: 1 },
   list: { gap: scale(8) },
 }));

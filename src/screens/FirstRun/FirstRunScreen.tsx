@@ -24,7 +24,7 @@ export function FirstRunScreen() {
   const { t } = useTranslator();
   const { isPortrait, isCompact } = useTheme();
   // On the smallest screen the icon would push the end of the warning out of view.
-  const hasRoomForIcon = isPortrait || !isCompact;
+  const isIconVisible = isPortrait || !isCompact;
   const styles = useStyles();
   const statuses = useStore(permissionStore);
   const requestedIds = useRef(new Set<PermissionItem['id']>());
@@ -54,7 +54,7 @@ export function FirstRunScreen() {
 
   const notice = (
     <View style={styles.notice}>
-      {hasRoomForIcon && <IconBadge icon="alert" accent="amber" size={56} />}
+      {isIconVisible && <IconBadge icon="alert" accent="amber" size={56} />}
       <AppText role="heading" variant="title">
         {t('firstRun.title')}
       </AppText>

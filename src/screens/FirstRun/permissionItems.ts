@@ -3,9 +3,7 @@ import type { TranslationKey } from '@/i18n/translator';
 import { getWifiDirectPermission } from '@/services/wireless/prerequisites';
 import type { Accent } from '@/theme/colors';
 import type { PermissionName } from '@/types/system';
-
-const BLUETOOTH_PERMISSION_API_LEVEL = 31;
-const NOTIFICATION_PERMISSION_API_LEVEL = 33;
+import { API_LEVEL } from '@/utils/apiLevels';
 
 export type PermissionItem = {
   id: 'location' | 'nearby' | 'notifications' | 'microphone';
@@ -21,7 +19,7 @@ export function listPermissionItems(apiLevel: number): PermissionItem[] {
   const doesWifiNeedLocation = getWifiDirectPermission(apiLevel) === 'location';
   const nearbyNames: PermissionName[] = [];
   if (!doesWifiNeedLocation) nearbyNames.push('nearbyWifi');
-  if (apiLevel >= BLUETOOTH_PERMISSION_API_LEVEL) nearbyNames.push('bluetooth');
+  if (apiLevel >= API_LEVEL.android12) nearbyNames.push('bluetooth');
 
   const items: PermissionItem[] = [
     {
@@ -40,7 +38,7 @@ export function listPermissionItems(apiLevel: number): PermissionItem[] {
     },
     {
       id: 'notifications',
-      names: apiLevel >= NOTIFICATION_PERMISSION_API_LEVEL ? ['notifications'] : [],
+      names: apiLevel >= API_LEVEL.android13 ? ['notifications'] : [],
       icon: 'bell',
       accent: 'blue',
       purposeKey: 'firstRun.notifications.purpose',

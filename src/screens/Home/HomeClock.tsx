@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { MS_PER_MINUTE } from '@/components/ride/units';
 import { useEpochMs } from '@/hooks/useEpochMs';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -8,7 +9,6 @@ import { createStylesHook } from '@/theme/createStylesHook';
 
 import { WarningIcons } from './WarningIcons';
 
-const MINUTE_MS = 60_000;
 const TALL_SCREEN_HEIGHT = 440;
 
 export function HomeClock() {
@@ -16,7 +16,7 @@ export function HomeClock() {
   const { isCompact, scale } = useTheme();
   const { height } = useWindowDimensions();
   const styles = useStyles();
-  const epochMs = useEpochMs(MINUTE_MS);
+  const epochMs = useEpochMs(MS_PER_MINUTE);
   const { digits, dayPeriod } = formatTimeParts(epochMs);
 
   function getClockSize() {

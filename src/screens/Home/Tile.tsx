@@ -25,12 +25,7 @@ export function Tile({ index, icon, accent, title, subtitle, onPress }: Props) {
 
   return (
     <Entrance index={index} style={styles.cell}>
-      <Touchable
-        aria-label={title}
-        accessibilityHint={subtitle}
-        onPress={onPress}
-        style={[styles.tile, { backgroundColor: colors[accent].tint }]}
-      >
+      <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: colors[accent].tint }]}>
         <View style={styles.header}>
           <IconBadge icon={icon} accent={accent} size={isCompact ? 42 : 52} />
           <Icon name="chevron-right" size={24} color={colors.secondaryText} />

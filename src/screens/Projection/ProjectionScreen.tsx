@@ -9,6 +9,7 @@ import { useProjectionState } from '@/hooks/useProjectionState';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { selectHasSession } from '@/store/connectionStore';
+import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
 
 import { EdgeHandle } from './EdgeHandle';
 import { ProjectionMenu } from './ProjectionMenu';
@@ -17,6 +18,7 @@ import { ProjectionVideo } from './ProjectionVideo';
 
 export function ProjectionScreen() {
   const { connection, device, remoteControl } = useServices();
+  const { isDark } = useTheme();
   const isFocused = useIsFocused();
   const hasSession = useStore(connection.store, selectHasSession);
   const geometry = useProjectionState((state) => state.videoGeometry);
@@ -51,7 +53,12 @@ export function ProjectionScreen() {
   return (
     <View testID="projection-screen" style={styles.screen}>
       {geometry && <ProjectionVideo geometry={geometry} />}
-      {!isVideoVisible && <ProjectionStatus />}
+      {!isVideoVisible && (
+        // The wait for a key frame is short, and a white screen would flash.
+        <ThemeProvider isDark={isDark || hasSession}>
+          <ProjectionStatus />
+        </ThemeProvider>
+      )}
       {isVideoVisible && showsRideOverlay && (
         <View style={styles.rideOverlay}>
           <RideOverlay />

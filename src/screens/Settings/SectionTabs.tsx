@@ -1,7 +1,8 @@
 import { useRef } from 'react';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { FadingScrollView } from '@/components/FadingScrollView';
 import { IconBadge } from '@/components/IconBadge';
 import { Touchable } from '@/components/Touchable';
 import { useIsSpeedLocked } from '@/hooks/useIsSpeedLocked';
@@ -32,7 +33,7 @@ export function SectionTabs({ selectedName, onSelect }: Props) {
   }
 
   return (
-    <ScrollView ref={scrollRef} style={styles.scroll}>
+    <FadingScrollView ref={scrollRef} style={styles.scroll}>
       <View role="tablist" style={styles.list}>
         {SECTION_NAMES.map((name) => {
           const { icon, accent } = SECTIONS[name];
@@ -52,6 +53,8 @@ export function SectionTabs({ selectedName, onSelect }: Props) {
               <AppText
                 variant={isPortrait ? 'captionStrong' : 'strong'}
                 isCentered={isPortrait}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 style={styles.label}
               >
                 {t(`settings.sections.${name}`)}
@@ -63,7 +66,7 @@ export function SectionTabs({ selectedName, onSelect }: Props) {
           );
         })}
       </View>
-    </ScrollView>
+    </FadingScrollView>
   );
 }
 

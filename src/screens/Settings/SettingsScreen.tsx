@@ -29,7 +29,7 @@ export function SettingsScreen({ navigation, route }: RootScreenProps<'Settings'
       </View>
       <View style={styles.contentPane}>
         {isLocked && <SpeedLockBanner />}
-        {/* A dialog's taps pass through this view, so it must not spend one on the keyboard. */}
+        {/* A dialog's taps pass through this view, so it must not consume one to dismiss the keyboard. */}
         <ScrollView
           key={sectionName}
           keyboardShouldPersistTaps="handled"
@@ -44,11 +44,7 @@ export function SettingsScreen({ navigation, route }: RootScreenProps<'Settings'
 
 const useStyles = createStylesHook(({ scale, isPortrait, isCompact }) => ({
   screen: { flexDirection: isPortrait ? 'column' : 'row', gap: scale(isCompact ? 12 : 16) },
-  // The pane grows with a long title, so that the title never breaks inside a word.
-  navigationPane: {
-    gap: scale(8),
-    ...(!isPortrait && { minWidth: scale(isCompact ? 204 : 250), maxWidth: '48%' }),
-  },
+  navigationPane: { gap: scale(8), ...(!isPortrait && { width: scale(isCompact ? 224 : 260) }) },
   contentPane: { flex: 1, gap: scale(12) },
   content: { gap: scale(12) },
 }));

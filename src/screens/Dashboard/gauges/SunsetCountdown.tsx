@@ -17,9 +17,15 @@ import { SunArc } from './SunArc';
 /** Marks where a language puts the duration in its sentence, so that it can be set in large digits. */
 const DURATION_MARKER = '\n';
 
-type Props = { sun: Extract<SunState, { status: 'normal' }> };
+type Props = {
+  sun: Extract<
+    SunState,
+    { status: 'normal' }
+  >; /** Puts the countdown beside the arc instead of below it. */
+  isRow?: boolean;
+};
 
-export function SunsetCountdown({ sun }: Props) {
+export function SunsetCountdown({ sun, isRow }: Props) {
   const { t } = useTranslator();
   const { formatDuration, formatText } = useRideFormat();
   const { size, onLayout } = useLayoutSize();
@@ -34,13 +40,13 @@ export function SunsetCountdown({ sun }: Props) {
   const progress = (nowEpochMs - startEpochMs) / Math.abs(sun.sunsetEpochMs - sun.sunriseEpochMs);
 
   return (
-    <View onLayout={onLayout} style={styles.countdown}>
+    <View onLayout={onLayout} style={[styles.countdown, isRow && styles.row]}>
       <SunArc progress={progress} isNight={sun.isNight} />
       <View
         accessible
         role="timer"
         aria-label={t(key, { duration: formatText(duration) })}
-        style={styles.sentence}
+        style={[styles.sentence, isRow && styles.rowSentence]}
       >
         {!!textBefore && (
           <AppText variant="label" size={15} isSecondary isCentered>
@@ -58,4 +64,9 @@ export function SunsetCountdown({ sun }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ countdown: { flex: 1 }, sentence: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  countdown: { flex: 1 },
+  row: { flexDirection: 'row-reverse' },
+  sentence: { alignItems: 'center' },
+  rowSentence: { flex: 1, justifyContent: 'center' },
+});

@@ -14,12 +14,12 @@ export function useLiveMotion(fieldName: keyof LiveMotion): SharedValue<number> 
 
   useEffect(() => {
     let latestValue = 0;
-    const subscribe = (onSample: () => void) =>
+    const subscribeToMotion = (onSample: () => void) =>
       ride.onMotion((motion) => {
         latestValue = motion[fieldName];
         onSample();
       });
-    return throttleSubscription(subscribe, () => liveValue.set(latestValue), {
+    return throttleSubscription(subscribeToMotion, () => liveValue.set(latestValue), {
       clock: device.clock,
       isOverheating,
     });

@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { StatusMessage } from '@/components/StatusMessage';
+import { HEADLIGHT_BANNER_HEIGHT } from '@/components/ride/HeadlightBanner';
 import { MISSING_VALUE, type Quantity } from '@/components/ride/rideFormat';
 import { useRideFormat } from '@/components/ride/useRideFormat';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useTranslator } from '@/i18n/TranslatorContext';
+import { useTheme } from '@/theme/ThemeProvider';
 import type { SunState } from '@/types/ride';
 
 import { LocationGate } from '../LocationGate';
 import type { TabAction } from '../TabActionButton';
 import { TabLayout } from '../TabLayout';
+import { DASHBOARD_GAP } from '../dashboardMetrics';
 import { SunsetCountdown } from '../gauges/SunsetCountdown';
 
 function SunInstrument({ sun }: { sun: SunState }) {
@@ -44,8 +48,19 @@ export function SunsetTab() {
   const { t, formatNumber, formatTimeParts } = useTranslator();
   const { formatText } = useRideFormat();
   const navigation = useNavigation();
-  const sun = useStore(useServices().ride.sun);
+  const { ride } = useServices();
+  const { scale, isPortrait } = useTheme();
+  const sun = useStore(ride.sun);
   const reminderMin = useSetting('sunsetReminderMin');
+  const isBannerVisible = useStore(ride.headlightReminder, (reminder) => reminder.isVisible);
+
+  if (isBannerVisible && sun.status === 'normal') {
+    return (
+      <View style={{ flex: 1, paddingTop: scale(HEADLIGHT_BANNER_HEIGHT + DASHBOARD_GAP) }}>
+        <SunsetCountdown sun={sun} isRow={!isPortrait} />
+      </View>
+    );
+  }
 
   function formatEventTime(event: 'sunrise' | 'sunset'): Quantity {
     if (sun.status !== 'normal') return { value: MISSING_VALUE };

@@ -1,11 +1,11 @@
 import { FlatList, ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { showErrorToast } from '@/components/ToastHost';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
+import { showErrorToast } from '@/utils/showToast';
 
 import { LinkRow } from '../controls/LinkRow';
 import { SummaryCard } from '../controls/SummaryCard';

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { MS_PER_MINUTE } from '@/components/ride/units';
 import { useEpochMs } from '@/hooks/useEpochMs';
 import { useSystemActions } from '@/hooks/useSystemActions';
 import { useTranslator } from '@/i18n/TranslatorContext';
@@ -11,15 +12,13 @@ import { createStylesHook } from '@/theme/createStylesHook';
 import { LinkRow } from '../controls/LinkRow';
 import { SummaryCard } from '../controls/SummaryCard';
 
-const CLOCK_INTERVAL_MS = 60_000;
-
 type Props = { summary: CertificateSummary };
 
 export function CertificateCard({ summary }: Props) {
   const { t, formatDateTime } = useTranslator();
   const { openSystemSettings } = useSystemActions();
   const styles = useStyles();
-  const nowEpochMs = useEpochMs(CLOCK_INTERVAL_MS);
+  const nowEpochMs = useEpochMs(MS_PER_MINUTE);
   const validity = getValidity(summary, nowEpochMs);
   const isValid = validity === 'valid';
 

@@ -6,11 +6,11 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Dialog } from '@/components/Dialog';
 import { PillButton, type PillButtonProps } from '@/components/PillButton';
-import { showErrorToast, showToast } from '@/components/ToastHost';
 import { useIsSpeedLocked } from '@/hooks/useIsSpeedLocked';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import type { ImportResult } from '@/services/credential/createCredentialService';
+import { showErrorToast, showToast } from '@/utils/showToast';
 
 import { SummaryCard } from '../controls/SummaryCard';
 

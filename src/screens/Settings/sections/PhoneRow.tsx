@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
-import { showErrorToast } from '@/components/ToastHost';
 import { useIsSpeedLocked } from '@/hooks/useIsSpeedLocked';
 import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
@@ -13,6 +12,7 @@ import { selectHasSession } from '@/store/connectionStore';
 import { createStylesHook } from '@/theme/createStylesHook';
 import type { PairedPhone } from '@/types/connection';
 import { isolateText } from '@/utils/isolateText';
+import { showErrorToast } from '@/utils/showToast';
 
 import { useRowIcon } from '../controls/useRowIcon';
 

@@ -11,7 +11,7 @@ import { createStylesHook } from '@/theme/createStylesHook';
 import { CARD_RADIUS } from '@/theme/metrics';
 import { clamp } from '@/utils/clamp';
 
-const STEP_MIN = 5;
+const STEP_MINUTES = 5;
 
 export function SunsetReminderStepper() {
   const { settingsStore } = useServices();
@@ -36,7 +36,7 @@ export function SunsetReminderStepper() {
           accent="orange"
           label={t('settings.reminder.decrease')}
           disabled={isLocked || reminderMin <= minimum}
-          onPress={() => changeReminder(-STEP_MIN)}
+          onPress={() => changeReminder(-STEP_MINUTES)}
           style={styles.button}
         />
         <AppText aria-live="polite" variant="value" isCentered style={styles.value}>
@@ -47,7 +47,7 @@ export function SunsetReminderStepper() {
           accent="orange"
           label={t('settings.reminder.increase')}
           disabled={isLocked || reminderMin >= maximum}
-          onPress={() => changeReminder(STEP_MIN)}
+          onPress={() => changeReminder(STEP_MINUTES)}
           style={styles.button}
         />
       </View>
