@@ -69,6 +69,7 @@ export type FakePeerLink = PeerLink &
     requestPause(): void;
     /** The user ends the session on the phone. */
     exitFromPhone(): void;
+    emitWarning(warning: string): void;
   };
 
 function createDefaultScript(): LinkScript {
@@ -115,6 +116,7 @@ export function createFakePeerLink(dependencies: Dependencies): FakePeerLink {
   };
   const events = createLinkEvents();
   const pauseRequests = createEmitter();
+  const warnings = createEmitter<string>();
   const projection = createProjectionStatus();
   const timer = createTimer(clock);
   const linkStatus = createStore<LinkStatus>(() => ({
@@ -238,6 +240,8 @@ export function createFakePeerLink(dependencies: Dependencies): FakePeerLink {
     setNightMode: (isNight) => void (record.isNight = isNight),
     setDriving: (isDriving) => void (record.isDriving = isDriving),
     onPauseRequest: pauseRequests.subscribe,
+    onWarning: warnings.subscribe,
+    emitWarning: warnings.emit,
 
     script,
     record,

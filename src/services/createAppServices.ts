@@ -46,7 +46,7 @@ export function createAppServices(device: DeviceServices) {
   const appCatalog = createAppCatalog(device);
   const touchLock = createTouchLock();
   const remoteControl = createRemoteControl({ clock, keys, peerLink, touchLock });
-  const diagnosticLog = createDiagnosticLog({ ...device, connection });
+  const diagnosticLog = createDiagnosticLog({ ...device, connection, peerLink });
 
   async function start() {
     await Promise.all([

@@ -97,6 +97,8 @@ export type ProjectionControls = {
   onAudio(channel: AudioChannel): Subscribe<boolean>;
   /** The user chose the exit button of the projected interface. The session is already paused. */
   onPauseRequest: Subscribe;
+  /** A dropped message or an error that the phone reported, for diagnostics. Holds no user data. */
+  onWarning: Subscribe<string>;
 };
 
 export type SessionEnd = {
@@ -124,6 +126,4 @@ export type ProjectionSession = ProjectionControls & {
   onReady: Subscribe;
   /** Emitted once for each authenticated connection. */
   onEnd: Subscribe<SessionEnd>;
-  /** A dropped message or an error that the phone reported, for diagnostics. Holds no user data. */
-  onWarning: Subscribe<string>;
 };

@@ -62,3 +62,11 @@ it('keeps only the latest lines', async () => {
 
   expect(eventLines).toHaveLength(MAX_LOG_LINE_COUNT);
 });
+
+it('records a protocol warning', async () => {
+  const app = await renderApp({ route });
+
+  app.device.getPeerLink().emitWarning('The phone reported a framing error');
+
+  expect(await shareLog(app)).toContain('protocol The phone reported a framing error');
+});

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import type { Clock } from '@/types/clock';
 import type { ConnectionDiagnostics, ConnectionService, ConnectionState } from '@/types/connection';
+import type { ProjectionControls } from '@/types/projection';
 import type { BuildInfo, FileService, HealthService } from '@/types/system';
 
 export const MAX_LOG_LINE_COUNT = 500;
@@ -12,10 +13,11 @@ type Dependencies = {
   connection: ConnectionService;
   files: FileService;
   health: HealthService;
+  peerLink: Pick<ProjectionControls, 'onWarning'>;
 };
 
-// Each line is built from named enums, booleans and measurements. No name, address, position,
-// secret or exception text can enter it, so the log needs no redaction.
+// Each line is built from fixed text, enums, booleans and measurements. No name, address, position
+// or secret can enter it, so the log needs no redaction.
 function formatConnectionState({ status, stage, errorCode }: ConnectionState) {
   return `status=${status} stage=${stage} error=${errorCode}`;
 }
@@ -45,7 +47,8 @@ function formatMeasurements({
 }
 
 /** Keeps the latest connection events in memory. They leave the device only through `shareLog`. */
-export function createDiagnosticLog({ buildInfo, clock, connection, files, health }: Dependencies) {
+export function createDiagnosticLog(dependencies: Dependencies) {
+  const { buildInfo, clock, connection, files, health, peerLink } = dependencies;
   const lines: string[] = [];
   const lastTextByTopic = new Map<string, string>();
 
@@ -58,6 +61,7 @@ export function createDiagnosticLog({ buildInfo, clock, connection, files, healt
 
   connection.store.subscribe((state) => recordChange('connection', formatConnectionState(state)));
   connection.diagnostics.subscribe((state) => recordChange('link', formatLinkStatus(state)));
+  peerLink.onWarning((warning) => recordChange('protocol', warning));
   health.onHealthChange(({ thermalStatus, isCharging }) =>
     recordChange('health', `thermalStatus=${thermalStatus} isCharging=${isCharging}`),
   );
