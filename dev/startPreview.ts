@@ -26,7 +26,10 @@ const SCENARIO_START_TIME = '2027-06-12T15:42:00Z';
 async function runScenario(scenario: Scenario, services: AppServices, device: FakeDevice) {
   if (scenario.isConnected) {
     await waitUntil(() => selectHasSession(services.connection.store.getState()));
+    // The connection opens Projection by itself.
+    await waitUntil(() => device.display.isImmersive);
     navigationRef.resetRoot({ routes: [{ name: 'Home' }] });
+    await waitUntil(() => !device.display.isImmersive);
   }
   if (scenario.route)
     navigationRef.dispatch(CommonActions.navigate(scenario.route.name, scenario.route.params));

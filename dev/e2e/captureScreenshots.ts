@@ -27,7 +27,7 @@ async function captureApp(app: PreviewApp) {
   }
 
   await Promise.all(Array.from({ length: availableParallelism() }, capturePendingScenarios));
-  await session.stop();
+  await session.stopSession();
   console.log(
     `Wrote ${session.scenarioNames.length} scenarios to ${OUTPUT_DIRECTORY}/${app.name}.`,
   );

@@ -3,7 +3,12 @@ type TextProps = {
   adjustsFontSizeToFit?: boolean;
   numberOfLines?: number;
 };
-type Fiber = { memoizedProps: TextProps | null; return: Fiber | null; stateNode: unknown };
+type Fiber = {
+  memoizedProps: TextProps | null;
+  return: Fiber | null;
+  alternate: Fiber | null;
+  stateNode: unknown;
+};
 
 /**
  * Runs in the page. Applies the system font scale and `adjustsFontSizeToFit`, which Android
@@ -20,8 +25,12 @@ export function emulateAndroidText(fontScale: number) {
   }
 
   function findTextProps(element: Element) {
-    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber')) ?? '';
-    let fiber = (Reflect.get(element, fiberKey) as Fiber | undefined)?.return;
+    const findProperty = (prefix: string) =>
+      Object.entries(element).find(([key]) => key.startsWith(prefix))?.[1];
+    // React alternates between two fibers for each element; the current one has the element's props.
+    const hostFiber = findProperty('__reactFiber') as Fiber | undefined;
+    const isCurrent = hostFiber?.memoizedProps === findProperty('__reactProps');
+    let fiber = (isCurrent ? hostFiber : hostFiber?.alternate)?.return;
     for (; fiber && !(fiber.stateNode instanceof Element); fiber = fiber.return) {
       if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps;
     }

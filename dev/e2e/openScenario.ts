@@ -63,8 +63,10 @@ async function waitForLayout(page: Page) {
 }
 
 export async function applyAppearance(page: Page, appearance: Appearance) {
-  await page.setViewportSize(appearance);
   await page.emulateMedia({ colorScheme: appearance.theme });
+  // `useColorScheme` misses the change if its component renders before the browser reports it.
+  await waitForLayout(page);
+  await page.setViewportSize(appearance);
   await page.evaluate((language) => window.preview?.setLanguage(language), appearance.language);
   // Twice: larger text changes the layout, and a screen can respond with other sizes.
   for (let pass = 0; pass < 2; pass += 1) {

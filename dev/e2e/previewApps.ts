@@ -41,7 +41,7 @@ export const HEAD_UNIT: PreviewApp = {
   smallestAppearance: createAppearance('dark', 640, 360, 'en', 1.3),
 };
 
-export const COMPANION: PreviewApp = {
+const COMPANION: PreviewApp = {
   name: 'companion',
   projectDirectory: 'dev/companion',
   minTargetSize: 48,

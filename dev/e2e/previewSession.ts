@@ -36,6 +36,7 @@ async function startDevServer(projectDirectory: string) {
     if (response?.ok) return { serverUrl, stopServer: () => server.kill() };
     await setTimeout(POLL_INTERVAL_MS);
   }
+  server.kill();
   throw new Error(
     `"expo ${expoArguments.join(' ')}" did not answer within ${SERVER_TIMEOUT_MS} ms.`,
   );
@@ -49,18 +50,19 @@ export async function startPreviewSession(app: PreviewApp) {
   const openPage = (scenarioName: string) =>
     openScenario(browser, serverUrl, scenarioName, app.appearances[0]);
 
-  const { page } = await openPage('');
-  const allScenarioNames = await page.evaluate(() => window.preview?.scenarioNames ?? []);
-  await page.close();
+  async function stopSession() {
+    await browser.close();
+    stopServer();
+  }
 
-  return {
-    scenarioNames: allScenarioNames.filter((name) =>
-      new RegExp(process.env.SCENARIOS ?? '').test(name),
-    ),
-    openPage,
-    async stop() {
-      await browser.close();
-      stopServer();
-    },
-  };
+  try {
+    const { page } = await openPage('');
+    const allNames = await page.evaluate(() => window.preview?.scenarioNames ?? []);
+    await page.close();
+    const pattern = new RegExp(process.env.SCENARIOS ?? '');
+    return { scenarioNames: allNames.filter((name) => pattern.test(name)), openPage, stopSession };
+  } catch (error) {
+    await stopSession();
+    throw error;
+  }
 }

@@ -57,7 +57,7 @@ async function auditScenario(app, session, scenarioName) {
 for (const app of PREVIEW_APPS) {
   test(`${app.name} scenarios`, { concurrency: availableParallelism() }, async (context) => {
     const session = await startPreviewSession(app);
-    context.after(session.stop);
+    context.after(session.stopSession);
 
     await Promise.all(
       session.scenarioNames.map((scenarioName) =>

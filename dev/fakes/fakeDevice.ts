@@ -5,9 +5,8 @@ import type { BuildInfo } from '@/types/system';
 import { createFakePeerLink, type FakePeerLink, type LinkScript } from '../fakePeerLink';
 import { createRideSimulator } from '../ride/rideSimulator';
 
-import { createFakeLauncher } from './fakeLauncher';
 import { createFakeProjectionSurface } from './FakeProjectionSurface';
-import { createSeededRandom } from './seededRandom';
+import { createFakeLauncher } from './fakeLauncher';
 import {
   createFakeDisplay,
   createFakeFiles,
@@ -20,6 +19,7 @@ import {
   createFakeSystem,
 } from './fakeSystem';
 import { createMemoryStorage } from './memoryStorage';
+import { createSeededRandom } from './seededRandom';
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
 

@@ -11,7 +11,7 @@ import type { Route, Scenario, ScenarioContext } from './scenario';
 const IMPERIAL_UNITS = { speedUnit: 'mph', altUnit: 'ft' } as const;
 const TROMSO = { latitudeDeg: 69.65, longitudeDeg: 18.96 };
 const SEVERE_THERMAL_STATUS = 3;
-/** The share of the target speed at which a scenario counts as ready. */
+/** The fraction of the target speed at which a scenario counts as ready. */
 const MIN_RIDING_SPEED_RATIO = 0.6;
 const CALIBRATION_ROUTE: Route = { name: 'Calibration' };
 const TRIPS_ROUTE: Route = { name: 'Trips' };
@@ -180,9 +180,9 @@ const sunsetScenarios: Scenario[] = [
   },
 ];
 
-function rockVehicle(device: FakeDevice, leanDeg: number) {
+function oscillateLean(device: FakeDevice, leanDeg: number) {
   device.ride.setRide({ leanDeg, leanKind: 'tilt' });
-  device.clock.startTimeout(1000, () => rockVehicle(device, -leanDeg));
+  device.clock.startTimeout(1000, () => oscillateLean(device, -leanDeg));
 }
 
 const ON_MOTORCYCLE = {
@@ -201,7 +201,7 @@ const calibrationScenarios: Scenario[] = [
   {
     name: 'calibration-device-moved',
     ...ON_MOTORCYCLE,
-    run: ({ device }) => rockVehicle(device, 15),
+    run: ({ device }) => oscillateLean(device, 15),
     press: ['calibrate', 'calibration-deviceMoved'],
   },
   {

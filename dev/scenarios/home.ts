@@ -1,4 +1,3 @@
-import { openMainScreen } from '@/navigation/navigationRef';
 import { settingsRecord } from '@/store/settingsStore';
 
 import type { Scenario, ScenarioContext } from './scenario';
@@ -61,13 +60,12 @@ export const homeScenarios: Scenario[] = [
   },
   {
     name: 'crash-recovery',
-    isConnected: true,
-    prepare: (device) => {
-      device.ProjectionSurface = () => {
+    route: { name: 'Projection' },
+    prepare: ({ display }) => {
+      display.setImmersive = () => {
         throw new Error('Simulated render failure.');
       };
     },
-    run: () => openMainScreen('Projection'),
   },
   {
     name: 'check-failing',
