@@ -7,7 +7,7 @@ import { createEmitter } from '@/utils/createEmitter';
 import { startBridgeProcess } from './bridgeProcess';
 
 /** What the JVM's devices received. Times are epoch milliseconds, and records are by channel id. */
-export type BridgeRecording = {
+type BridgeRecording = {
   videoFrameTimesMs: number[];
   /** Writes of at most 20 ms each, taken after the jitter buffer. */
   audioWrites: Record<number, { timeMs: number; byteCount: number }[]>;
@@ -20,7 +20,7 @@ export type BridgeRecording = {
   isMicrophoneOpen: boolean;
 };
 
-export type BridgeResourceUsage = {
+type BridgeResourceUsage = {
   /** After a garbage collection. */
   heapByteCount: number;
   threadCount: number;
@@ -45,7 +45,7 @@ export async function startBridge({ outputDirectory }: { outputDirectory: string
   });
 
   /** For calls without a result. A rejection is left unhandled, so that it fails the test. */
-  function notify(...request: Parameters<typeof call>) {
+  function sendNotification(...request: Parameters<typeof call>) {
     if (isRunning()) void call(...request);
   }
 
@@ -56,16 +56,17 @@ export async function startBridge({ outputDirectory }: { outputDirectory: string
 
   const transport: ProjectionTransport = {
     listen: ({ credential, ...options }) => call('listen', { ...options, ...credential }),
-    stopListening: () => notify('stopListening'),
+    stopListening: () => sendNotification('stopListening'),
     connect: ({ credential, ...options }) => call('connect', { ...options, ...credential }),
     close: () => call('close'),
-    send: (message) => notify('send', message),
-    setMediaRoutes: (routes) => notify('setMediaRoutes', { routes }),
-    setChannelVolume: (channelId, volume) => notify('setChannelVolume', { channelId, volume }),
+    send: (message) => sendNotification('send', message),
+    setMediaRoutes: (routes) => sendNotification('setMediaRoutes', { routes }),
+    setChannelVolume: (channelId, volume) =>
+      sendNotification('setChannelVolume', { channelId, volume }),
     requestAudioFocus: (gain) => call('requestAudioFocus', { gain }),
-    abandonAudioFocus: () => notify('abandonAudioFocus'),
+    abandonAudioFocus: () => sendNotification('abandonAudioFocus'),
     startMicrophone: (options) => call('startMicrophone', options),
-    stopMicrophone: () => notify('stopMicrophone'),
+    stopMicrophone: () => sendNotification('stopMicrophone'),
     getStatistics: () => call('getStatistics'),
     isSurfaceAvailable: () => isSurfaceAvailable,
     subscribe: events.subscribe,

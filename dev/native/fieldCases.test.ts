@@ -32,7 +32,7 @@ async function getFocusModes() {
 const waitForVideoStop = () =>
   waitForReport('video has stopped', ({ streams }) => !streams.video.isStarted);
 
-test('field case 1: Pause and Resume restore the picture with one handshake', async (t) => {
+test('field case 1: Pause and Resume restore the video with one handshake', async (t) => {
   const { session, startProjection, waitForVideo } = await startHeadUnit(t, { videoClip });
   await startProjection();
 
@@ -58,7 +58,7 @@ test('audio plays while the projection is paused', async (t) => {
   assert.ok((await bridge.getRecording()).hasAudioFocus);
 });
 
-test('field case 2: one focus cycle restores the picture after a decoder fault', async (t) => {
+test('field case 2: one focus cycle restores the video after a decoder fault', async (t) => {
   const { bridge, startProjection, waitForVideo } = await startHeadUnit(t, { videoClip });
   await startProjection();
 
@@ -127,7 +127,7 @@ test('field case 5: a destroyed and recreated surface needs no second handshake'
   assert.equal((await phone.call('getReport')).handshakeCount, 1);
 });
 
-test('field case 12: with audio on the phone, a system sound takes no audio focus', async (t) => {
+test('field case 12: with audio on the phone, system audio takes no audio focus', async (t) => {
   const profile = { audioOutput: 'phone' } as const;
   const { bridge, startProjection } = await startHeadUnit(t, { videoClip, profile });
   const clip = generateAudioClip({ sampleRateHz: 16_000, channelCount: 1, durationS: 0.5 });
@@ -135,6 +135,6 @@ test('field case 12: with audio on the phone, a system sound takes no audio focu
 
   await phone.performAction('playAudio', 'system', clip);
 
-  await waitUntil('the sound plays', () => bridge.readAudio(CHANNEL_IDS.system).length > 0);
+  await waitUntil('the audio plays', () => bridge.readAudio(CHANNEL_IDS.system).length > 0);
   assert.deepEqual((await bridge.getRecording()).audioFocusRequests, []);
 });
