@@ -8,7 +8,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   // The first render in a file transforms most of React Native when the cache is cold.
-  testTimeout: 120_000,
+  testTimeout: 120_000 * Number(process.env.FUZZ_SCALE ?? 1),
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|make-plural))',
     '/node_modules/react-native-reanimated/plugin/',

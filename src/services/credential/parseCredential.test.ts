@@ -82,6 +82,15 @@ it('never accepts a mutation that changes the private key', () => {
   fc.assert(property, FUZZ_OPTIONS);
 });
 
+it('stores the intact key when the tag of its RSAPrivateKey sequence is damaged', () => {
+  const sequenceTagOffset = 26;
+  const damagedDer = Buffer.from(keyDer).fill(0x27, sequenceTagOffset, sequenceTagOffset + 1);
+
+  const result = tryParseText(certificatePem + encodePem('PRIVATE KEY', damagedDer));
+
+  expect(result.privateKeyPkcs8Base64).toBe(keyDer.toString('base64'));
+});
+
 it('refuses 20,000 nested sequences', () => {
   const nestedDer = Buffer.from('3080'.repeat(20_000), 'hex');
 

@@ -16,6 +16,7 @@ import type { PemBlock } from './pem';
 
 const PKCS1_LABEL = 'RSA PRIVATE KEY';
 const PKCS8_LABEL = 'PRIVATE KEY';
+const RSA_KEY_FIELD_COUNT = 9;
 
 export type PrivateKey = { pkcs8Base64: string; publicKey: RsaPublicKey };
 
@@ -62,12 +63,17 @@ function readCheckedPublicKey(rsaKey: AsnType): RsaPublicKey {
   return { modulus, publicExponent };
 }
 
+/** Encodes the checked integers again: the source bytes may hold damage that the parser tolerated. */
 function encodePkcs8Base64(rsaKey: AsnType): string {
+  const fields = getChildren(rsaKey).slice(0, RSA_KEY_FIELD_COUNT);
+  const canonicalKey = new Sequence({
+    value: fields.map((field) => Integer.fromBigInt(readInteger(field))),
+  });
   const privateKeyInfo = new Sequence({
     value: [
       new Integer({ value: 0 }),
       new Sequence({ value: [new ObjectIdentifier({ value: RSA_ENCRYPTION_OID }), new Null()] }),
-      new OctetString({ valueHex: rsaKey.valueBeforeDecodeView }),
+      new OctetString({ valueHex: canonicalKey.toBER() }),
     ],
   });
   return base64Encode(new Uint8Array(privateKeyInfo.toBER()));
