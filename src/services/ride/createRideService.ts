@@ -21,7 +21,12 @@ import { createEmitter, type Unsubscribe } from '@/utils/createEmitter';
 import { measureCalibration } from './calibrator';
 import { createHeadlightReminder } from './headlightReminder';
 import { createLocationTracker, type AccurateFix } from './locationTracker';
-import { createMaximaRecorder, EMPTY_MAXIMA, MAXIMA_GROUPS } from './maximaRecorder';
+import {
+  createMaximaRecorder,
+  EMPTY_MAXIMA,
+  getLeanReadoutDeg,
+  MAXIMA_GROUPS,
+} from './maximaRecorder';
 import { createMotionEstimator } from './motion/motionEstimator';
 import { calibrationRecord, maximaRecord } from './rideRecords';
 import { createSpeedLock } from './speedLock';
@@ -86,7 +91,7 @@ export function createRideService(dependencies: RideDependencies): RideService {
     return {
       speedMps: fix?.speedMps ?? null,
       altitudeM: fix?.altitudeM ?? null,
-      leanDeg: roundToStep(estimator.estimate.leanDeg, 1),
+      leanDeg: roundToStep(getLeanReadoutDeg(estimator.estimate, maximaRecorder.getMaxima()), 1),
       longitudinalG: roundToStep(estimator.estimate.longitudinalG, 100),
       locationStatus: locationTracker.getStatus(),
       motionStatus: getMotionStatus(fix !== null),
@@ -104,7 +109,7 @@ export function createRideService(dependencies: RideDependencies): RideService {
   function handleAccelerometerSample(sample: MotionSample) {
     if (!estimator.addAccelerometerSample(sample)) return;
     const { estimate } = estimator;
-    const speedMps = hasFreshFix ? estimate.speedMps : null;
+    const speedMps = hasFreshFix || estimate.isMoving ? estimate.speedMps : null;
     maximaRecorder.addMotion(estimate, speedMps);
     trips.getMaximaRecorder()?.addMotion(estimate, speedMps);
     motionEvents.emit(estimate);

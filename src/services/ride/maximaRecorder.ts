@@ -1,14 +1,14 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { MaximaGroup, RideMaxima } from '@/types/ride';
+import { clamp } from '@/utils/clamp';
 
 import { createClimbMeter } from './climbMeter';
 import type { AccurateFix } from './locationTracker';
 import type { MotionEstimate } from './motion/motionEstimator';
-import { MPS_PER_KMH, STANDSTILL_SPEED_MPS } from './rideConstants';
+import { MIN_LEAN_SPEED_MPS, MPS_PER_KMH, STANDSTILL_SPEED_MPS } from './rideConstants';
 import { maximaRecord } from './rideRecords';
 
-const MIN_LEAN_SPEED_MPS = 10 * MPS_PER_KMH;
 const MIN_G_FORCE_SPEED_MPS = 5 * MPS_PER_KMH;
 const MAX_LEAN_DEG = 70;
 /** A smaller lean is within the error of the estimate. */
@@ -30,10 +30,23 @@ export const EMPTY_MAXIMA: RideMaxima = {
   ...CLEARED_GROUPS.altitude,
 };
 
+/**
+ * A lean maximum excludes `leanNoiseDeg`. The readout excludes it too where it exceeds the maximum
+ * of its side, so that it is never above a maximum that is being recorded.
+ */
+export function getLeanReadoutDeg(
+  { leanDeg, leanNoiseDeg }: MotionEstimate,
+  { maxLeanLeftDeg, maxLeanRightDeg }: RideMaxima,
+): number {
+  const leftLimitDeg = Math.max(maxLeanLeftDeg, -leanDeg - leanNoiseDeg);
+  const rightLimitDeg = Math.max(maxLeanRightDeg, leanDeg - leanNoiseDeg);
+  return clamp(leanDeg, -leftLimitDeg, rightLimitDeg);
+}
+
 export type MaximaRecorder = {
   /** Returns the same object until a value changes. */
   getMaxima(): RideMaxima;
-  /** `speedMps` is null while no fix is fresh. */
+  /** `speedMps` is null while the speed is unknown. */
   addMotion(estimate: MotionEstimate, speedMps: number | null): void;
   addFix(fix: Pick<AccurateFix, 'speedMps' | 'altitudeM'>): void;
   reset(group: MaximaGroup): void;

@@ -8,7 +8,7 @@ import { getDotProduct, type Vector } from './vector';
 import type { Vibration } from './vibrationMeter';
 
 const MIN_SPEED_MPS = 3;
-const BALANCE_DEVIATION_MPS2 = 0.4;
+const BALANCE_DEVIATION_MPS2 = 0.25;
 const IMBALANCE_TIME_CONSTANT_S = 0.5;
 const MAX_IMBALANCE_DEVIATIONS = 3;
 const MAX_INNOVATION_DEVIATIONS = 4;

@@ -43,6 +43,7 @@ const TRAVEL_PITCH_DEVIATION_RAD = 4 * RAD_PER_DEG;
 const FIX_LATENCY_DEVIATION_S = 0.25;
 const BALANCE_FACTOR_DEVIATION = 0.04;
 const VELOCITY_DEVIATION_MPS = 20;
+const RESTART_SPEED_DEVIATION_MPS = 2;
 
 // Standard deviations of the measurements.
 const FIX_SPEED_DEVIATION_MPS = 0.25;
@@ -50,10 +51,10 @@ const FIX_JITTER_S = 0.08;
 const SLIP_DEVIATION_MPS = 0.2;
 /** Tyre slip and suspension travel turn the velocity away from the vehicle's axis. */
 const SLIP_DEVIATION_RAD = 0.02;
-/** The device sits about this far from the axes that the vehicle rotates about. */
-const LEVER_ARM_M = 1;
+/** The device sits up to this far from the axes that the vehicle rotates about. */
+const LEVER_ARM_M = 1.5;
 /** A resting gyroscope's output is only a guide to its bias under vibration. */
-const RESTING_BIAS_DEVIATION_RADPS = 0.005;
+const RESTING_BIAS_DEVIATION_RADPS = 0.0065;
 const STRAIGHT_ROAD_DEVIATION_MPS2 = 1.2;
 
 /** With less centripetal acceleration than this, the road counts as straight. */
@@ -66,6 +67,8 @@ type InertialEstimate = {
   /** Along the direction of travel, without gravity. */
   accelerationMps2: number;
   speedMps: number;
+  /** The standard deviation of `speedMps`. It grows while fixes are absent. */
+  speedDeviationMps: number;
   /** False while the attitude is too uncertain to record a maximum. */
   isSettled: boolean;
 };
@@ -74,8 +77,8 @@ type InertialFilter = {
   estimate: Readonly<InertialEstimate>;
   /** Forgets attitude and velocity, but keeps what is known of the sensors and the mount. */
   stop(): void;
-  /** A stopped filter starts again from `fixSpeedMps` and `recentMotion`. */
-  addSample(stepS: number, force: Vector, rate: Vector, fixSpeedMps: number): void;
+  /** A stopped filter starts again from `recentMotion` and the fix that arrived `fixAgeS` ago. */
+  addSample(stepS: number, force: Vector, rate: Vector, fixSpeedMps: number, fixAgeS: number): void;
   addSpeed(speedMps: number): void;
   /** The two means are measured while the vehicle stands still. */
   setRestingRate(meanRate: Vector): void;
@@ -95,7 +98,13 @@ export function createInertialFilter(
   const { state } = filter;
   const propagateUncertainty = createUncertaintyModel(filter, vibration);
   const speedHistory = createSpeedHistory();
-  const estimate = { leanRad: 0, accelerationMps2: 0, speedMps: 0, isSettled: false };
+  const estimate = {
+    leanRad: 0,
+    accelerationMps2: 0,
+    speedMps: 0,
+    speedDeviationMps: 0,
+    isSettled: false,
+  };
   const integrated = { up: createVector(), acceleration: createVector() };
   const travel = { forward: createVector(), left: createVector(), up: createVector() };
   const velocity = createVector();
@@ -134,6 +143,7 @@ export function createInertialFilter(
     setVector(travel.up, -sinPitch * cosYaw, -sinPitch * sinYaw, cosPitch);
     setVector(velocity, state[VELOCITY_X]!, state[VELOCITY_Y]!, state[VELOCITY_Z]!);
     estimate.speedMps = getDotProduct(velocity, travel.forward);
+    estimate.speedDeviationMps = Math.sqrt(filter.getVariance(VELOCITY_X));
     estimate.isSettled =
       Math.max(filter.getVariance(ROLL), filter.getVariance(PITCH)) < SETTLED_ATTITUDE_RAD ** 2;
   }
@@ -163,29 +173,37 @@ export function createInertialFilter(
     return measureVelocity(row, axis, 0, variance);
   }
 
-  function resetMotion(gravity: Vector, deviationRad: number, speedMps: number) {
+  function resetMotion(
+    gravity: Vector,
+    deviationRad: number,
+    speedMps: number,
+    speedDeviationMps: number,
+  ) {
     const pitchRad = Math.atan2(gravity.x, Math.hypot(gravity.y, gravity.z));
     filter.resetState(ROLL, Math.atan2(gravity.y, gravity.z), deviationRad);
     filter.resetState(PITCH, pitchRad, deviationRad);
-    filter.resetState(VELOCITY_X, speedMps * travel.forward.x, VELOCITY_DEVIATION_MPS);
+    filter.resetState(VELOCITY_X, speedMps * travel.forward.x, speedDeviationMps);
     filter.resetState(VELOCITY_Y, speedMps * travel.forward.y, VELOCITY_DEVIATION_MPS);
     filter.resetState(VELOCITY_Z, speedMps * travel.forward.z, VELOCITY_DEVIATION_MPS);
-    speedHistory.clear();
+    speedHistory.reset(0);
     readState();
-    measureSpeed(speedMps);
     wasLastFixRejected = false;
     isRunning = true;
   }
 
-  function restartFilter(speedMps: number) {
+  /** `knownSpeedMps` was the speed `ageS` ago, and is extrapolated with the forward force. */
+  function restartFilter(knownSpeedMps: number, ageS: number) {
     const { force, rate } = recentMotion;
+    const speedChangeMps = force.x * Math.min(ageS, MAX_FIX_LATENCY_S);
+    const speedMps = Math.max(knownSpeedMps + speedChangeMps, 0);
     const gravity = createVector(
       // While moving, forward force may be slope or acceleration, and a level road is likelier.
-      Math.abs(speedMps) < STANDSTILL_SPEED_MPS ? force.x : 0,
+      speedMps < STANDSTILL_SPEED_MPS ? force.x : 0,
       force.y - (rate.z - state[RATE_BIAS_Z]!) * speedMps,
       force.z + (rate.y - state[RATE_BIAS_Y]!) * speedMps,
     );
-    resetMotion(gravity, ATTITUDE_DEVIATION_RAD, speedMps);
+    resetMotion(gravity, ATTITUDE_DEVIATION_RAD, speedMps, RESTART_SPEED_DEVIATION_MPS);
+    speedHistory.reset(force.x - gravity.x);
   }
 
   function runCorrection() {
@@ -202,7 +220,7 @@ export function createInertialFilter(
       constrainVelocity(lateralRow, travel.left, Math.hypot(meanRate.x, meanRate.z)) &&
       constrainVelocity(verticalRow, travel.up, meanRate.y);
     // The gyroscope has missed a rotation, for example by saturating.
-    if (!isConsistent) restartFilter(estimate.speedMps);
+    if (!isConsistent) restartFilter(estimate.speedMps, 0);
   }
 
   function measureSpeed(speedMps: number) {
@@ -238,8 +256,8 @@ export function createInertialFilter(
     stop() {
       isRunning = false;
     },
-    addSample(stepS, force, rate, fixSpeedMps) {
-      if (!isRunning) restartFilter(fixSpeedMps);
+    addSample(stepS, force, rate, fixSpeedMps, fixAgeS) {
+      if (!isRunning) restartFilter(fixSpeedMps, fixAgeS + TYPICAL_FIX_LATENCY_S);
       integrateSample(state, stepS, force, rate, integrated);
       const { up, acceleration } = integrated;
       estimate.leanRad = Math.atan2(getDotProduct(up, travel.left), getDotProduct(up, travel.up));
@@ -258,12 +276,13 @@ export function createInertialFilter(
       readState();
       const isAccepted = measureSpeed(speedMps);
       // One implausible fix is an outlier. Two in a row mean that the filter is wrong.
-      if (!isAccepted && wasLastFixRejected) restartFilter(speedMps);
+      if (!isAccepted && wasLastFixRejected) restartFilter(speedMps, TYPICAL_FIX_LATENCY_S);
       else wasLastFixRejected = !isAccepted;
     },
     setRestingRate: (rate) => resetRateBias(rate, RESTING_BIAS_DEVIATION_RADPS),
     setRestingForce(force) {
-      if (!isRunning || !estimate.isSettled) resetMotion(force, RESTING_ATTITUDE_DEVIATION_RAD, 0);
+      if (!isRunning || !estimate.isSettled)
+        resetMotion(force, RESTING_ATTITUDE_DEVIATION_RAD, 0, FIX_SPEED_DEVIATION_MPS);
     },
   };
 }

@@ -2,7 +2,12 @@ import type { Calibration, LiveMotion } from '@/types/ride';
 import type { MotionSample } from '@/types/sensors';
 import { createEmitter, type Subscribe } from '@/utils/createEmitter';
 
-import { GRAVITY_MPS2, RAD_PER_DEG, STANDSTILL_SPEED_MPS } from '../rideConstants';
+import {
+  GRAVITY_MPS2,
+  MIN_LEAN_SPEED_MPS,
+  RAD_PER_DEG,
+  STANDSTILL_SPEED_MPS,
+} from '../rideConstants';
 
 import { createAccelerationHold } from './heldAcceleration';
 import { createInertialFilter } from './inertialFilter';
@@ -29,6 +34,8 @@ const MAX_FIX_GAP_S = 30;
 /** One sample is mostly vibration, so the inertial filter restarts from each of the first means. */
 const WARM_UP_SAMPLE_COUNT = 5;
 const LEAN_NOISE_DEG_PER_MPS2 = 0.2;
+/** The lower bound of the inertial speed is this many standard deviations below it. */
+const SPEED_MARGIN_DEVIATIONS = 2;
 const REST_BLOCK_COUNT = 4;
 /** A larger change of the up vector at rest means that the device was mounted differently. */
 const REMOUNT_ANGLE_RAD = 12 * RAD_PER_DEG;
@@ -44,6 +51,8 @@ export type MotionEstimate = LiveMotion & {
   leanNoiseDeg: number;
   /** More current than the last fix, whose speed it is if there is no gyroscope. */
   speedMps: number;
+  /** True if the inertial speed has stayed clearly above 10 km/h since the last fix. */
+  isMoving: boolean;
   /** False while the values are too uncertain to record a maximum. */
   isSettled: boolean;
 };
@@ -68,13 +77,14 @@ export function createMotionEstimator(): MotionEstimator {
     heldG: 0,
     leanNoiseDeg: 0,
     speedMps: 0,
+    isMoving: false,
     isSettled: false,
   };
   const blocks = createEmitter<MotionBlock>();
   const vibrationMeter = createVibrationMeter();
   const { vibration } = vibrationMeter;
   const blockAverager = createBlockAverager(vibration);
-  const holdAcceleration = createAccelerationHold(vibration);
+  let holdAcceleration = createAccelerationHold(vibration);
   const deviceRate = createVector();
   const noRate = createVector();
   const smoothedDeviceForce = createVector();
@@ -104,6 +114,7 @@ export function createMotionEstimator(): MotionEstimator {
     );
     if (restingDeviceRate) inertialFilter.setRestingRate(getMountVector(restingDeviceRate, frame));
     slopeEstimator = createSlopeEstimator();
+    holdAcceleration = createAccelerationHold(vibration);
     convertToMountFrame(recentMotion.force, smoothedDeviceForce, frame);
     convertToMountFrame(recentMotion.rate, deviceRate, frame);
   }
@@ -141,6 +152,7 @@ export function createMotionEstimator(): MotionEstimator {
     sampleCount = 0;
     recentBlocks = [];
     inertialFilter.stop();
+    estimate.isMoving = false;
     fixAgeS = pauseS > 0 ? fixAgeS + pauseS : Infinity;
     if (!frame) updateFrame(sample, 0);
   }
@@ -160,17 +172,21 @@ export function createMotionEstimator(): MotionEstimator {
     let accelerationMps2: number;
     if (hasRate && fixAgeS < MAX_FIX_GAP_S) {
       if (sampleCount <= WARM_UP_SAMPLE_COUNT) inertialFilter.stop();
-      inertialFilter.addSample(stepS, force, rate, fixSpeedMps);
+      inertialFilter.addSample(stepS, force, rate, fixSpeedMps, fixAgeS);
       const inertial = inertialFilter.estimate;
       leanDeg = estimate.leanDeg + (inertial.leanRad / RAD_PER_DEG - estimate.leanDeg) * weight;
       accelerationMps2 = inertial.accelerationMps2;
       estimate.speedMps = inertial.speedMps;
+      const minSpeedMps = inertial.speedMps - SPEED_MARGIN_DEVIATIONS * inertial.speedDeviationMps;
+      // After a possible stop, drift looks like a launch, so only a fix sets `isMoving` again.
+      estimate.isMoving = minSpeedMps > MIN_LEAN_SPEED_MPS && (estimate.isMoving || fixAgeS === 0);
       estimate.isSettled = inertial.isSettled;
     } else {
       inertialFilter.stop();
       leanDeg = Math.atan2(recentMotion.force.y, recentMotion.force.z) / RAD_PER_DEG;
       accelerationMps2 = force.x - slopeEstimator.getSlopeForceMps2();
       estimate.speedMps = fixSpeedMps;
+      estimate.isMoving = false;
       estimate.isSettled = !hasRate;
     }
     const accelerationG = accelerationMps2 / GRAVITY_MPS2;

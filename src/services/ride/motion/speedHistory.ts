@@ -1,10 +1,12 @@
 const CAPACITY = 32;
+const NOMINAL_STEP_S = 0.1;
 
 type SpeedHistory = {
   addStep(stepS: number, speedChangeMps: number): void;
   /** How much the speed has changed during the last `durationS`. */
   getSpeedChangeMps(durationS: number): number;
-  clear(): void;
+  /** Replaces the history with a constant acceleration. */
+  reset(accelerationMps2: number): void;
 };
 
 /** Recent inertial speed changes, for comparing a late fix with the speed at its own time. */
@@ -29,6 +31,9 @@ export function createSpeedHistory(): SpeedHistory {
       }
       return totalMps;
     },
-    clear: () => void changesMps.fill(0),
+    reset(accelerationMps2) {
+      stepsS.fill(NOMINAL_STEP_S);
+      changesMps.fill(accelerationMps2 * NOMINAL_STEP_S);
+    },
   };
 }
