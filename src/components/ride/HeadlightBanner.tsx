@@ -1,4 +1,3 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
@@ -9,7 +8,8 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslator } from '@/i18n/TranslatorContext';
 import { useTheme } from '@/theme/ThemeProvider';
 import { createStylesHook } from '@/theme/createStylesHook';
-import { CARD_RADIUS, SCREEN_PADDING } from '@/theme/metrics';
+import { CARD_RADIUS } from '@/theme/metrics';
+import { useScreenPadding } from '@/theme/useScreenPadding';
 
 export const HEADLIGHT_BANNER_HEIGHT = 84;
 
@@ -17,15 +17,14 @@ export const HEADLIGHT_BANNER_HEIGHT = 84;
 export function HeadlightBanner() {
   const { ride } = useServices();
   const { t } = useTranslator();
-  const { colors, scale } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const padding = useScreenPadding();
   const isVisible = useStore(ride.headlightReminder, (reminder) => reminder.isVisible);
 
   if (!isVisible) return null;
 
-  const sideInset = Math.max(insets.left, insets.right, scale(SCREEN_PADDING));
-  const position = { top: Math.max(insets.top, scale(12)), left: sideInset, right: sideInset };
+  const position = { top: padding.top, left: padding.horizontal, right: padding.horizontal };
   return (
     <Entrance index={0} aria-live="assertive" style={[styles.container, position]}>
       <Touchable
